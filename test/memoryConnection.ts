@@ -34,9 +34,7 @@ export async function openMemoryConnection({
     async close() {
       assertOpen();
       isOpen = false;
-      // Discards any open transaction. The savepoint makes ROLLBACK valid when there is none.
-      database.run('SAVEPOINT closing; ROLLBACK');
-      onClose?.(database.export());
+      onClose?.(bytes && !isReadable(database) ? bytes : exportCommittedBytes(database));
       database.close();
     },
   };
@@ -68,4 +66,20 @@ function assertBindable(value: unknown, index: number) {
   if (value !== null && typeof value !== 'string' && typeof value !== 'number') {
     throw new TypeError(`Parameter ${index} must be a string, number or null: ${String(value)}`);
   }
+}
+
+/** sql.js cannot export a file that SQLite cannot read. */
+function isReadable(database: Database) {
+  try {
+    database.run('SELECT count(*) FROM sqlite_schema');
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function exportCommittedBytes(database: Database) {
+  // The savepoint makes ROLLBACK valid whether or not a transaction is open.
+  database.run('SAVEPOINT closing; ROLLBACK');
+  return database.export();
 }

@@ -25,6 +25,17 @@ test('an unreadable database is unchanged by a failed query', async () => {
   expect(databases.readBytes('main')).toEqual(bytes);
 });
 
+test('an empty database can be renamed once it is closed', async () => {
+  const { databases } = createTestPlatform();
+  const connection = await databases.openDatabase('main');
+  await expect(databases.renameDatabase('main', 'old')).rejects.toThrow('is open');
+
+  await connection.close();
+  await databases.renameDatabase('main', 'old');
+
+  expect(await databases.listDatabases()).toEqual(['old']);
+});
+
 test('a write creates no parent directory', async () => {
   const { files } = createTestPlatform();
   await expect(files.writeText('/cache/new/a.txt', 'a')).rejects.toThrow('No such directory');
