@@ -1,0 +1,43 @@
+import * as z from 'zod/mini';
+import {
+  createIntegerSchema,
+  idSchema,
+  nameSchema,
+  nullableLineSchema,
+  timestampsShape,
+} from './validation';
+
+export const MINIATURE_KINDS = ['miniature', 'unit'] as const;
+export const MINIATURE_STATUSES = [
+  'unprimed',
+  'primed',
+  'painting',
+  'basing',
+  'varnished',
+  'done',
+] as const;
+
+export type MiniatureKind = (typeof MINIATURE_KINDS)[number];
+export type MiniatureStatus = (typeof MINIATURE_STATUSES)[number];
+
+export const MAX_MODEL_COUNT = 999;
+
+export const miniatureFieldsSchema = z.object({
+  projectId: idSchema,
+  name: nameSchema,
+  kind: z.enum(MINIATURE_KINDS),
+  modelCount: createIntegerSchema(1, MAX_MODEL_COUNT),
+  status: z.enum(MINIATURE_STATUSES),
+  nextAction: nullableLineSchema,
+});
+
+export const miniatureSchema = z.extend(miniatureFieldsSchema, {
+  id: idSchema,
+  schemeId: z.nullable(idSchema),
+  /** The step at which desk mode resumes. Null means the first step that is not done. */
+  deskStepId: z.nullable(idSchema),
+  ...timestampsShape,
+});
+
+export type MiniatureFields = z.output<typeof miniatureFieldsSchema>;
+export type Miniature = z.output<typeof miniatureSchema>;

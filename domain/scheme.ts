@@ -1,0 +1,22 @@
+import * as z from 'zod/mini';
+import { MAX_NAME_LENGTH, idSchema, nameSchema, notesSchema, timestampsShape } from './validation';
+
+export const MAX_LAYER_COUNT = 200;
+
+export const schemeFieldsSchema = z.object({ name: nameSchema, description: notesSchema });
+export const schemeSchema = z.extend(schemeFieldsSchema, { id: idSchema, ...timestampsShape });
+
+export type SchemeFields = z.output<typeof schemeFieldsSchema>;
+export type Scheme = z.output<typeof schemeSchema>;
+
+export interface SchemeSummary extends Pick<Scheme, 'id' | 'name' | 'description'> {
+  /** Each layer's estimate, in order. */
+  predictedHexes: (string | null)[];
+  miniatureCount: number;
+}
+
+/** Appends " (suffix)", truncating `name` so that the result is still a valid name. */
+export function appendNameSuffix(name: string, suffix: string): string {
+  const ending = ` (${suffix})`;
+  return [...name].slice(0, MAX_NAME_LENGTH - ending.length).join('') + ending;
+}

@@ -1,0 +1,82 @@
+import {
+  type Bottle,
+  type BottleFields,
+  bottleFieldsSchema,
+  getPaintKey,
+} from '../../domain/bottle';
+import { UserFacingError } from '../../domain/errors';
+import type { Layer } from '../../domain/layer';
+import { removeBottle, substituteBottle } from '../../domain/mixEdits';
+import type { MixIngredient } from '../../domain/recipe';
+import { getTimestamp } from '../../domain/time';
+import { parseInput } from '../../domain/validation';
+import type { ServiceContext } from '../context';
+import { rewriteLayersUsingBottle } from './bottleWrites';
+
+/** Sorted by brand, then name. */
+export function listBottles({ repository }: ServiceContext): Promise<Bottle[]> {
+  return repository.runQuery(store => store.bottles.findMany());
+}
+
+/** Updates the bottle, or creates it if `bottleId` is new. */
+export function saveBottle(
+  { repository }: ServiceContext,
+  { bottleId, fields }: { bottleId: string; fields: BottleFields },
+): Promise<Bottle> {
+  return repository.runTransaction(async store => {
+    const validFields = parseInput(bottleFieldsSchema, fields);
+    const idsWithSameKey = await store.bottleQueries.findIdsByPaintKey([getPaintKey(validFields)]);
+    if (idsWithSameKey.some(id => id !== bottleId)) {
+      throw new UserFacingError('You already have a paint with this brand, range and name.');
+    }
+    const previous = await store.bottles.findById(bottleId);
+    const updatedAt = getTimestamp();
+    const bottle = {
+      ...validFields,
+      id: bottleId,
+      createdAt: previous?.createdAt ?? updatedAt,
+      updatedAt,
+    };
+    await store.bottles.upsertMany([bottle]);
+    if (previous && previous.swatchHex !== bottle.swatchHex) {
+      await rewriteLayersUsingBottle(store, bottleId, layer => layer);
+    }
+    return bottle;
+  });
+}
+
+/** The bottle's rows are removed from every layer, or given to `replacement`. */
+export function deleteBottle(
+  { repository }: ServiceContext,
+  { bottleId, replacement }: { bottleId: string; replacement?: Bottle },
+): Promise<void> {
+  return repository.runTransaction(async store => {
+    await rewriteLayersUsingBottle(store, bottleId, layer =>
+      replacement
+        ? substituteBottle(layer, bottleId, [{ bottle: replacement, parts: 1 }])
+        : removeBottle(layer, bottleId),
+    );
+    await store.bottles.deleteMany({ id: bottleId });
+  });
+}
+
+interface BottleReplacement {
+  bottleId: string;
+  substitutes: MixIngredient<Bottle>[];
+  /** One layer, or every layer of a scheme. */
+  layerFilter: Pick<Layer, 'id'> | Pick<Layer, 'schemeId'>;
+}
+
+export function replaceBottleInLayers(
+  { repository }: ServiceContext,
+  { bottleId, substitutes, layerFilter }: BottleReplacement,
+): Promise<void> {
+  return repository.runTransaction(store =>
+    rewriteLayersUsingBottle(
+      store,
+      bottleId,
+      layer => substituteBottle(layer, bottleId, substitutes),
+      layerFilter,
+    ),
+  );
+}

@@ -1,0 +1,100 @@
+import {
+  type DatabaseConnection,
+  type Driver,
+  Kysely,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  sql,
+} from 'kysely';
+import type { SqlConnection, SqlValue } from '../sqlConnection';
+import type { DatabaseSchema } from './tableMappings';
+
+export type Database = Kysely<DatabaseSchema>;
+
+/** Serializes all use of one connection, and owns its transactions. */
+class SingleConnectionDriver implements Driver {
+  private readonly connection: SqlConnection;
+  private lockQueue = Promise.resolve();
+  private releaseLock = () => {};
+  private isRollbackPending = false;
+
+  constructor(connection: SqlConnection) {
+    this.connection = connection;
+  }
+
+  async init(): Promise<void> {
+    await this.connection.execute('PRAGMA foreign_keys = ON', []);
+  }
+
+  async acquireConnection(): Promise<DatabaseConnection> {
+    this.releaseLock = await new Promise<() => void>(grantLock => {
+      this.lockQueue = this.lockQueue.then(() => new Promise(release => grantLock(release)));
+    });
+    return {
+      executeQuery: async <Row>(query: { sql: string; parameters: readonly unknown[] }) => ({
+        rows: (await this.executeStatement(query.sql, query.parameters as SqlValue[])) as Row[],
+      }),
+      streamQuery: () => {
+        throw new Error('SingleConnectionDriver does not support streamQuery');
+      },
+    };
+  }
+
+  async releaseConnection(): Promise<void> {
+    this.releaseLock();
+  }
+
+  async beginTransaction(): Promise<void> {
+    await this.executeStatement('BEGIN IMMEDIATE');
+  }
+
+  async commitTransaction(): Promise<void> {
+    await this.executeStatement('COMMIT');
+  }
+
+  async rollbackTransaction(): Promise<void> {
+    this.isRollbackPending = true;
+    // Throwing would hide the error that caused the rollback. The next statement retries it.
+    await this.finishRollback().catch(() => {});
+  }
+
+  async destroy(): Promise<void> {
+    await this.connection.close();
+  }
+
+  private async executeStatement(statement: string, parameters: SqlValue[] = []) {
+    if (this.isRollbackPending) {
+      await this.finishRollback();
+    }
+    return this.connection.execute(statement, parameters);
+  }
+
+  private async finishRollback(): Promise<void> {
+    try {
+      await this.connection.execute('ROLLBACK', []);
+    } catch (error) {
+      // SQLite rolls back by itself after some errors, such as a full disk.
+      if (!String(error).includes('no transaction is active')) {
+        throw error;
+      }
+    }
+    this.isRollbackPending = false;
+  }
+}
+
+export function createDatabase(connection: SqlConnection): Database {
+  return new Kysely({
+    dialect: {
+      createDriver: () => new SingleConnectionDriver(connection),
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: database => new SqliteIntrospector(database),
+    },
+  });
+}
+
+/** The right side of an IN, bound as one JSON parameter so that its length is unlimited. */
+export function toSqlList(values: readonly unknown[]) {
+  return sql<string>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
