@@ -1,0 +1,9 @@
+import LinearGradient from 'react-native-linear-gradient';
+import type { GradientProps } from '../ports';
+
+const LEFT = { x: 0, y: 0.5 };
+const RIGHT = { x: 1, y: 0.5 };
+
+export default function Gradient({ colors, style }: GradientProps) {
+  return <LinearGradient colors={colors} start={LEFT} end={RIGHT} style={style} />;
+}

@@ -1,0 +1,89 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+  types,
+} from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import type { FilePickerPort } from '../ports';
+import { fileSystem } from './fileSystem';
+import { decodeFileUri, encodeFileUri } from './fileUri';
+
+const LOCAL_COPY_NAME = 'picked-file';
+
+/** Resolves to null on a cancel, which the library reports as a rejection. */
+async function catchCancel<Result>(request: Promise<Result>): Promise<Result | null> {
+  try {
+    return await request;
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** Returns the path of the copy, inside a new directory that the caller must remove. */
+async function copyToCache(uri: string): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: LOCAL_COPY_NAME }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`Picked file could not be copied: ${copy.copyError}`);
+  }
+  return decodeFileUri(copy.localUri);
+}
+
+export const filePicker: FilePickerPort = {
+  async pickFile({ targetPath, maxBytes }) {
+    const isTooLarge = (size: number | null) => size !== null && size > maxBytes;
+
+    // Providers label CSV files inconsistently, so a type filter would disable valid files.
+    const selection = await catchCancel(pick({ mode: 'import', type: types.allFiles }));
+    if (!selection) {
+      return { outcome: 'cancelled' };
+    }
+    const [{ uri, name, size }] = selection;
+    if (isTooLarge(size)) {
+      if (Platform.OS === 'ios') {
+        // In import mode, `uri` is a copy that iOS has already made for the app.
+        await fileSystem.removePath(decodeFileUri(uri));
+      }
+      return { outcome: 'tooLarge' };
+    }
+
+    const copyPath = await copyToCache(uri);
+    try {
+      // Some providers report no size.
+      if (isTooLarge(await fileSystem.getFileSize(copyPath))) {
+        return { outcome: 'tooLarge' };
+      }
+      await fileSystem.moveFile(copyPath, targetPath);
+      return { outcome: 'picked', name: name ?? 'Unnamed file' };
+    } finally {
+      await fileSystem.removePath(copyPath.slice(0, copyPath.lastIndexOf('/')));
+    }
+  },
+
+  async saveFile({ path, mimeType }) {
+    const results = await catchCancel(
+      saveDocuments({
+        sourceUris: [encodeFileUri(path)],
+        fileName: path.slice(path.lastIndexOf('/') + 1),
+        mimeType,
+        copy: true,
+      }),
+    );
+    if (!results) {
+      return 'cancelled';
+    }
+    const [{ error }] = results;
+    if (error) {
+      throw new Error(`File could not be saved: ${error}`);
+    }
+    return 'saved';
+  },
+};
