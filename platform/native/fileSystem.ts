@@ -31,7 +31,7 @@ export const fileSystem: FileSystemPort = {
 
   readBase64: path => RNFS.readFile(path, 'base64'),
 
-  // The library's own 'utf8' mode is much slower, and throws on an unpaired surrogate.
+  // The library's 'utf8' mode builds an array of all code points, and throws on a lone surrogate.
   async readText(path) {
     return utf8toString(fromBase64(await RNFS.readFile(path, 'base64')));
   },
