@@ -1,5 +1,7 @@
 import { convertRgbToOklab } from 'culori/fn';
+import type { Coverage } from './bottle';
 import { toRgb } from './hex';
+import { capitalizeText } from './text';
 
 interface HueFamily {
   /** Exclusive upper bound of the Oklch hue, in degrees. */
@@ -97,4 +99,10 @@ export function describeColor(hex: string): string {
           getHueName(family, lightness, chroma),
         ];
   return words.filter(Boolean).join(' ');
+}
+
+/** "Dark red", or with its coverage, "Dark red, transparent". */
+export function describeSwatch(hex: string, coverage: Coverage): string {
+  const colorName = capitalizeText(describeColor(hex));
+  return coverage === 'opaque' ? colorName : `${colorName}, ${coverage}`;
 }

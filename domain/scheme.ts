@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { formatCount } from './text';
 import { MAX_NAME_LENGTH, idSchema, nameSchema, notesSchema, timestampsShape } from './validation';
 
 export const MAX_LAYER_COUNT = 200;
@@ -9,7 +10,7 @@ export const schemeSchema = z.extend(schemeFieldsSchema, { id: idSchema, ...time
 export type SchemeFields = z.output<typeof schemeFieldsSchema>;
 export type Scheme = z.output<typeof schemeSchema>;
 
-export interface SchemeSummary extends Pick<Scheme, 'id' | 'name' | 'description'> {
+export interface SchemeSummary extends Pick<Scheme, 'id' | 'name'> {
   /** Each layer's estimate, in order. */
   predictedHexes: (string | null)[];
   miniatureCount: number;
@@ -19,4 +20,8 @@ export interface SchemeSummary extends Pick<Scheme, 'id' | 'name' | 'description
 export function appendNameSuffix(name: string, suffix: string): string {
   const ending = ` (${suffix})`;
   return [...name].slice(0, MAX_NAME_LENGTH - ending.length).join('') + ending;
+}
+
+export function formatSchemeUsage(miniatureCount: number): string | null {
+  return miniatureCount > 0 ? `used by ${formatCount(miniatureCount, 'miniature')}` : null;
 }

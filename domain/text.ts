@@ -32,3 +32,12 @@ export function capitalizeText(text: string): string {
 export function formatEnumLabel(value: string): string {
   return capitalizeText(value.replaceAll('_', ' '));
 }
+
+/** Keeps the items whose name contains every word of `query`. */
+export function filterByName<Item extends { name: string }>(
+  items: readonly Item[],
+  query: string,
+): Item[] {
+  const words = foldText(query).split(' ').filter(Boolean);
+  return items.filter(item => words.every(word => foldText(item.name).includes(word)));
+}

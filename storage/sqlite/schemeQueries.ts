@@ -10,7 +10,6 @@ export function createSchemeQueries(database: Database): SchemeQueries {
         .select([
           'id',
           'name',
-          'description',
           sql<string>`(
             SELECT json_group_array(predictedHex ORDER BY position) FROM layers WHERE schemeId = schemes.id
           )`.as('predictedHexes'),

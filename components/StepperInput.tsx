@@ -1,0 +1,51 @@
+import { TextInput, useWindowDimensions } from 'react-native';
+import { parseDecimal } from '../domain/numbers';
+import { useColors } from '../theme/colors';
+import Stepper from './Stepper';
+
+const INPUT_WIDTH = 44;
+
+interface Props {
+  label: string;
+  /** The text as typed, which may not be a valid number yet. */
+  text: string;
+  onChangeText: (text: string) => void;
+  /** Bounds for the buttons. Typed text is validated by the form. */
+  min: number;
+  max: number;
+  inputMode?: 'numeric' | 'decimal';
+}
+
+/** A stepper whose number can also be typed. */
+export default function StepperInput({
+  label,
+  text,
+  onChangeText,
+  min,
+  max,
+  inputMode = 'numeric',
+}: Props) {
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Stepper
+      label={label}
+      value={parseDecimal(text)}
+      min={min}
+      max={max}
+      onChange={value => onChangeText(String(value))}
+    >
+      <TextInput
+        aria-label={label}
+        value={text}
+        onChangeText={onChangeText}
+        inputMode={inputMode}
+        selectTextOnFocus
+        placeholder="–"
+        placeholderTextColor={colors.muted}
+        className="min-h-touch p-0 font-ui-semibold text-[15px] text-strong"
+        style={{ width: INPUT_WIDTH * Math.max(1, fontScale), textAlign: 'center' }}
+      />
+    </Stepper>
+  );
+}

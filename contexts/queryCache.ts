@@ -1,0 +1,43 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { TableName } from '../domain/entities';
+
+const RECIPE_TABLES = ['bottles', 'schemes', 'layers', 'ingredients', 'additives'] as const;
+
+/**
+ * Every query key starts with one of these scopes. Each lists the tables that its queries read,
+ * and the tables whose deletions cascade into those.
+ */
+const TABLES_BY_SCOPE = {
+  inventory: ['bottles'],
+  schemes: [...RECIPE_TABLES, 'projects', 'miniatures'],
+  projects: [...RECIPE_TABLES, 'projects', 'miniatures', 'brushSteps', 'photos'],
+  photos: ['photos'],
+  handbook: ['checklistTicks', 'projects', 'settings'],
+  settings: ['settings', 'projects'],
+  bundled: [],
+} as const satisfies Record<string, readonly TableName[]>;
+
+export type QueryScope = keyof typeof TABLES_BY_SCOPE;
+
+/** Data changes only through commits, so it never expires, and nothing depends on a network. */
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Refetches mounted queries, and drops the rest so that no editor opens on stale data. */
+export function refreshQueries(
+  queryClient: QueryClient,
+  changedTables: ReadonlySet<TableName>,
+): void {
+  for (const [scope, tables] of Object.entries(TABLES_BY_SCOPE)) {
+    if (tables.some(table => changedTables.has(table))) {
+      queryClient.removeQueries({ queryKey: [scope], type: 'inactive' });
+      void queryClient.invalidateQueries({ queryKey: [scope] });
+    }
+  }
+}

@@ -1,0 +1,11 @@
+import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
+import { getSettings, updateSettings } from '../services/settings/settings';
+import { useAction } from './useAction';
+import { useServiceQuery } from './useServiceQuery';
+
+export const useSettingsQuery = () => useServiceQuery(['settings', 'current'], getSettings);
+export const useUpdateSettings = () => useAction(updateSettings);
+
+export function useDropLabel(): Settings['dropLabel'] {
+  return (useSettingsQuery().data ?? DEFAULT_SETTINGS).dropLabel;
+}

@@ -1,0 +1,11 @@
+import Screen from '../../components/Screen';
+import TopBar from '../../components/TopBar';
+import type { ScreenProps } from '../../navigation/types';
+
+export default function ProjectDetailScreen({ navigation }: ScreenProps<'ProjectDetail'>) {
+  return (
+    <Screen>
+      <TopBar onBack={navigation.goBack} />
+    </Screen>
+  );
+}
