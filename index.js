@@ -1,4 +1,5 @@
 import './global.css';
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name as appName } from './app.json';
@@ -7,7 +8,7 @@ import { createNativePlatform } from './platform/native/createNativePlatform';
 const platform = createNativePlatform();
 
 function NativeApp() {
-  return <App platform={platform} />;
+  return createElement(App, { platform });
 }
 
 AppRegistry.registerComponent(appName, () => NativeApp);

@@ -23,7 +23,7 @@ function buildOptions(html: string, page: PageLayout): HtmlToPdf.PDFOptions {
 
 async function generateWithTimeout(options: HtmlToPdf.PDFOptions): Promise<HtmlToPdf.PDFResult> {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loading it creates a web view on iOS.
-  const { generatePDF }: typeof HtmlToPdf = require('react-native-html-to-pdf');
+  const { generatePDF } = require('react-native-html-to-pdf') as typeof HtmlToPdf;
 
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
