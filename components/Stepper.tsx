@@ -1,5 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { clampNumber, roundToHundredths } from '../domain/numbers';
@@ -13,11 +14,13 @@ interface Props {
   min: number;
   max: number;
   onChange: (value: number) => void;
+  /** If given, replaces the decrease button at `min`. */
+  removal?: { label: string; onPress: () => void };
   /** Shows the value, between the buttons. */
   children: ReactNode;
 }
 
-export default function Stepper({ label, value, min, max, onChange, children }: Props) {
+export default function Stepper({ label, value, min, max, onChange, removal, children }: Props) {
   function stepBy(difference: number) {
     onChange(
       Number.isNaN(value) ? min : clampNumber(roundToHundredths(value + difference), min, max),
@@ -26,13 +29,17 @@ export default function Stepper({ label, value, min, max, onChange, children }: 
 
   return (
     <View className="flex-row items-center rounded-full bg-well">
-      <IconButton
-        icon={Minus}
-        iconSize={16}
-        label={`Decrease ${label}`}
-        isDisabled={value <= min}
-        onPress={() => stepBy(-1)}
-      />
+      {removal && (value <= min || Number.isNaN(value)) ? (
+        <IconButton icon={Trash} iconSize={16} {...removal} />
+      ) : (
+        <IconButton
+          icon={Minus}
+          iconSize={16}
+          label={`Decrease ${label}`}
+          isDisabled={value <= min}
+          onPress={() => stepBy(-1)}
+        />
+      )}
       {children}
       <IconButton
         icon={Plus}

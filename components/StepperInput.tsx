@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { TextInput, useWindowDimensions } from 'react-native';
 import { parseDecimal } from '../domain/numbers';
 import { useColors } from '../theme/colors';
@@ -5,14 +6,11 @@ import Stepper from './Stepper';
 
 const INPUT_WIDTH = 44;
 
-interface Props {
-  label: string;
+/** `min` and `max` bound only the buttons. Typed text is validated by the form. */
+interface Props extends Pick<ComponentProps<typeof Stepper>, 'label' | 'min' | 'max' | 'removal'> {
   /** The text as typed, which may not be a valid number yet. */
   text: string;
   onChangeText: (text: string) => void;
-  /** Bounds for the buttons. Typed text is validated by the form. */
-  min: number;
-  max: number;
   inputMode?: 'numeric' | 'decimal';
 }
 
@@ -21,9 +19,8 @@ export default function StepperInput({
   label,
   text,
   onChangeText,
-  min,
-  max,
   inputMode = 'numeric',
+  ...stepperProps
 }: Props) {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
@@ -31,8 +28,7 @@ export default function StepperInput({
     <Stepper
       label={label}
       value={parseDecimal(text)}
-      min={min}
-      max={max}
+      {...stepperProps}
       onChange={value => onChangeText(String(value))}
     >
       <TextInput

@@ -1,7 +1,7 @@
 import type { Mix, RecipeBottle, RecipeDraft } from './recipe';
 import { type ScaledMix, scaleMix } from './scaling';
 import { DEFAULT_SETTINGS } from './settings';
-import { formatCount } from './text';
+import { formatCount, joinDetails } from './text';
 
 /** A paint or an additive, as screens and documents list it. */
 export interface MixLine<Source = RecipeBottle> {
@@ -69,6 +69,14 @@ export function formatMix(mix: Mix): string {
   return getMixLines(mix)
     .map(({ name, parts }) => (hasRatio && parts !== null ? `${parts} ${name}` : name))
     .join(' + ');
+}
+
+/** "Khorne Red · 2 coats". */
+export function formatRecipeSummary(recipe: RecipeDraft): string {
+  return joinDetails(
+    formatMix(recipe) || 'No paint',
+    recipe.coats > 1 && formatCount(recipe.coats, 'coat'),
+  );
 }
 
 export function formatParts(parts: number | null): string {
