@@ -134,7 +134,7 @@ export default defineConfig(
   js.configs.recommended,
   { rules: { eqeqeq: 'error' } },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['index.js', '**/*.{ts,tsx,mts}'],
     extends: [tseslint.configs.recommended, reactHooks.configs.flat.recommended],
     rules: {
       '@typescript-eslint/no-unused-vars': [
