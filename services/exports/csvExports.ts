@@ -1,0 +1,71 @@
+import type { CsvExport } from '../../documents/csv/csvExport';
+import { formatCsv, formatCsvLine } from '../../documents/csv/formatCsv';
+import { createFullExport } from '../../documents/fullExport';
+import { createInventoryExport } from '../../documents/inventoryExport';
+import { createSchemeExport } from '../../documents/schemeExport';
+import { sumBy } from '../../domain/collections';
+import { SETTINGS_ID } from '../../domain/settings';
+import type { Platform, ProgressListener } from '../../platform/ports';
+import type { ServiceContext } from '../context';
+import { readLayerRecipes } from '../schemes/layerRecipes';
+import { mapInTimeSlices } from '../timeSlicing';
+import { shareTextFiles } from './shareFiles';
+
+async function shareCsvExports(
+  platform: Platform,
+  csvExports: CsvExport[],
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const totalRowCount = sumBy(csvExports, ({ rowBuilders }) => rowBuilders.length);
+  const textFiles = [];
+  let formattedRowCount = 0;
+  for (const { fileName, header, rowBuilders } of csvExports) {
+    const lines = await mapInTimeSlices(rowBuilders, buildRow => formatCsvLine(buildRow()), {
+      onProgress: fraction =>
+        onProgress?.((formattedRowCount + fraction * rowBuilders.length) / totalRowCount),
+    });
+    formattedRowCount += lines.length;
+    textFiles.push({ fileName, text: formatCsv(header, []) + lines.join('') });
+  }
+  await shareTextFiles(platform, textFiles, 'text/csv');
+}
+
+export async function exportInventory(
+  { repository, platform }: ServiceContext,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const bottles = await repository.runQuery(store => store.bottles.findMany());
+  await shareCsvExports(platform, [createInventoryExport(bottles)], onProgress);
+}
+
+export async function exportLayers(
+  { repository, platform }: ServiceContext,
+  schemeId: string,
+): Promise<void> {
+  const { scheme, layers, settings } = await repository.runQuery(async store => ({
+    scheme: await store.schemes.getById(schemeId),
+    layers: await readLayerRecipes(store, { schemeId }),
+    settings: await store.settings.getById(SETTINGS_ID),
+  }));
+  await shareCsvExports(platform, [createSchemeExport(scheme, layers, settings.dropLabel)]);
+}
+
+export async function exportAllData(
+  { repository, platform }: ServiceContext,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const tables = await repository.runQuery(async store => ({
+    bottles: await store.bottles.findMany(),
+    schemes: await store.schemes.findMany(),
+    layers: await store.layers.findMany(),
+    ingredients: await store.ingredients.findMany(),
+    additives: await store.additives.findMany(),
+    projects: await store.projects.findMany(),
+    miniatures: await store.miniatures.findMany(),
+    brushSteps: await store.brushSteps.findMany(),
+    photos: await store.photos.findMany(),
+    checklistTicks: await store.checklistTicks.findMany(),
+    settings: await store.settings.findMany(),
+  }));
+  await shareCsvExports(platform, createFullExport(tables), onProgress);
+}
