@@ -1,10 +1,12 @@
 import type { Platform } from '../platform/ports';
-import { openRepository } from '../storage/sqlite/openRepository';
 import type { ServiceContext } from './context';
-
-export const DATABASE_NAME = 'ferrule.db';
+import { openMainRepository, replaceUnreadableDatabase } from './databaseFiles';
 
 export async function openServiceContext(platform: Platform): Promise<ServiceContext> {
-  const connection = await platform.databases.openDatabase(DATABASE_NAME);
-  return { repository: await openRepository(connection), platform };
+  return { repository: await openMainRepository(platform.databases), platform };
+}
+
+/** Replaces an unreadable database with an empty one, and keeps its file and its photos. */
+export function resetUnreadableDatabase({ databases }: Platform): Promise<void> {
+  return replaceUnreadableDatabase(databases, async () => {});
 }

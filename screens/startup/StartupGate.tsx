@@ -1,36 +1,40 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactNode } from 'react';
-import Screen from '../../components/Screen';
-import StateMessage from '../../components/StateMessage';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
 import { ServicesProvider } from '../../contexts/ServicesContext';
 import { useStartup } from '../../hooks/useStartup';
 import type { Platform } from '../../platform/ports';
-
-const PROBLEM_TITLES = {
-  newer: 'Update Ferrule to continue',
-  unreadable: 'Your data can’t be opened',
-};
+import ProblemScreen from './ProblemScreen';
+import RenderErrorScreen from './RenderErrorScreen';
+import UnreadableDatabaseScreen from './UnreadableDatabaseScreen';
 
 interface Props {
   platform: Platform;
   children: ReactNode;
 }
 
-/** Renders the app once its database is open. */
+/** Renders the app once its database is open, or the reason why it cannot be shown. */
 export default function StartupGate({ platform, children }: Props) {
-  const startup = useStartup(platform);
-  if (startup.status === 'ready') {
-    return <ServicesProvider context={startup.context}>{children}</ServicesProvider>;
-  }
-  return (
-    <Screen>
-      {startup.status === 'failed' && (
-        <StateMessage
-          icon={CircleAlert}
-          title={PROBLEM_TITLES[startup.problem]}
-          message="Nothing has been changed."
+  const { state, reopen } = useStartup(platform);
+  switch (state.status) {
+    case 'opening':
+      return <View className="flex-1 bg-page" />;
+    case 'unreadable':
+      return <UnreadableDatabaseScreen platform={platform} onReopen={reopen} />;
+    case 'newer':
+      return (
+        <ProblemScreen
+          icon={CircleArrowUp}
+          title="Update Ferrule to continue"
+          message="Your data was saved by a newer version, and has been left untouched. Update the app without uninstalling it: uninstalling erases your data."
         />
-      )}
-    </Screen>
-  );
+      );
+    case 'ready':
+      return (
+        <ServicesProvider context={state.context}>
+          <ErrorBoundary FallbackComponent={RenderErrorScreen}>{children}</ErrorBoundary>
+        </ServicesProvider>
+      );
+  }
 }

@@ -25,6 +25,8 @@ class SingleConnectionDriver implements Driver {
 
   async init(): Promise<void> {
     await this.connection.execute('PRAGMA foreign_keys = ON', []);
+    // Overwrites deleted content, which would otherwise stay readable in the file's free pages.
+    await this.connection.execute('PRAGMA secure_delete = ON', []);
   }
 
   async acquireConnection(): Promise<DatabaseConnection> {
@@ -60,7 +62,9 @@ class SingleConnectionDriver implements Driver {
   }
 
   async destroy(): Promise<void> {
-    await this.connection.close();
+    // The phone's binding refuses to close while a statement is pending.
+    await this.acquireConnection();
+    await this.connection.close().finally(this.releaseLock);
   }
 
   private async executeStatement(statement: string, parameters: SqlValue[] = []) {

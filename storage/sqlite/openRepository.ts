@@ -14,7 +14,8 @@ export async function openRepository(
   try {
     await migrateDatabase(database, migrations);
   } catch (error) {
-    await connection.close();
+    // A failure to close must not hide the cause.
+    await connection.close().catch(() => {});
     throw error;
   }
   const listeners = new Set<CommitListener>();

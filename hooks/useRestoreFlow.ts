@@ -1,0 +1,103 @@
+import { useRef, useState } from 'react';
+import { useFeedback } from '../contexts/FeedbackContext';
+import { UserFacingError } from '../domain/errors';
+import type { Platform } from '../platform/ports';
+import { type VerifiedBackup, discardBackup, pickBackup } from '../services/backup/pickBackup';
+import type { TaskMonitor } from '../services/progress';
+
+const RESTORE_FAILED_MESSAGE = 'Couldn’t restore. Nothing was changed.';
+
+type RestoreStep =
+  | { name: 'idle' | 'picking' | 'checking' | 'restoring' }
+  | { name: 'review'; backup: VerifiedBackup };
+
+// Constants, so that setting the current step again does not render.
+const IDLE: RestoreStep = { name: 'idle' };
+const CHECKING: RestoreStep = { name: 'checking' };
+const RESTORING: RestoreStep = { name: 'restoring' };
+
+export interface RestoreFlow {
+  step: RestoreStep;
+  percent: number;
+  isCancelling: boolean;
+  start: () => void;
+  confirm: () => void;
+  cancel: () => void;
+}
+
+/**
+ * Picks and checks a backup, waits for confirmation, then passes it to `restore`.
+ * Needs no ServicesProvider, so it also works while the database is unreadable.
+ */
+export function useRestoreFlow(
+  platform: Platform,
+  restore: (backup: VerifiedBackup, monitor: TaskMonitor) => Promise<void>,
+): RestoreFlow {
+  const { showToast } = useFeedback();
+  const [step, setStep] = useState(IDLE);
+  const [percent, setPercent] = useState(0);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const runningTaskRef = useRef<AbortController>(null);
+
+  /** Shows `progressStep` once `task` reports progress, then the step that it returns. */
+  async function runTask(
+    progressStep: RestoreStep,
+    task: (monitor: TaskMonitor) => Promise<RestoreStep>,
+  ) {
+    runningTaskRef.current = new AbortController();
+    const { signal } = runningTaskRef.current;
+    const onProgress = (fraction: number) => {
+      setStep(progressStep);
+      setPercent(Math.round(100 * fraction));
+    };
+    platform.display.setKeepAwake(true);
+    try {
+      setStep(await task({ onProgress, signal }));
+    } catch (error) {
+      setStep(IDLE);
+      if (!signal.aborted) {
+        const message = error instanceof UserFacingError ? error.message : RESTORE_FAILED_MESSAGE;
+        showToast({ message, isError: true });
+      }
+    } finally {
+      platform.display.setKeepAwake(false);
+      runningTaskRef.current = null;
+      setIsCancelling(false);
+    }
+  }
+
+  function start() {
+    if (runningTaskRef.current || step.name !== 'idle') {
+      return;
+    }
+    setStep({ name: 'picking' });
+    void runTask(CHECKING, async monitor => {
+      const backup = await pickBackup(platform, monitor);
+      return backup ? { name: 'review', backup } : IDLE;
+    });
+  }
+
+  function confirm() {
+    if (runningTaskRef.current || step.name !== 'review') {
+      return;
+    }
+    void runTask(RESTORING, async monitor => {
+      monitor.onProgress(0);
+      await restore(step.backup, monitor);
+      showToast({ message: 'Backup restored.' });
+      return IDLE;
+    });
+  }
+
+  function cancel() {
+    if (runningTaskRef.current) {
+      runningTaskRef.current.abort();
+      setIsCancelling(true);
+    } else if (step.name === 'review') {
+      setStep(IDLE);
+      void discardBackup(platform, step.backup);
+    }
+  }
+
+  return { step, percent, isCancelling, start, confirm, cancel };
+}

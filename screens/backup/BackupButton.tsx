@@ -1,0 +1,19 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Button from '../../components/Button';
+import type { BackupFlow } from '../../hooks/useBackup';
+import TaskProgress from './TaskProgress';
+
+interface Props {
+  flow: BackupFlow;
+  label: string;
+  variant?: 'primary' | 'secondary';
+}
+
+/** Becomes a progress bar while the backup runs. */
+export default function BackupButton({ flow, label, variant }: Props) {
+  return flow.isPending ? (
+    <TaskProgress label="Backing up" percent={flow.percent} />
+  ) : (
+    <Button label={label} icon={Archive} variant={variant} onPress={flow.start} />
+  );
+}
