@@ -14,6 +14,8 @@ module.exports = {
       colors: Object.fromEntries(
         Object.keys(palette.light).map(name => [name, `var(--color-${name})`]),
       ),
+      // Translucent gray outlines any paint on any background.
+      borderColor: { swatch: '#80808066' },
       borderRadius: { small: '8px', medium: '14px', large: '20px' },
       spacing: { gutter: '20px', touch: '44px' },
       fontFamily: {

@@ -1,8 +1,12 @@
-import { View } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
 import { formatEnumLabel } from '../domain/text';
 import HorizontalScroll from './HorizontalScroll';
 import Pill from './Pill';
 import Typography from './Typography';
+
+/** How far from the left edge a selected pill may be before its row scrolls to it. */
+const MAX_SELECTED_OFFSET = 160;
 
 interface Props<Value extends string> {
   label: string;
@@ -22,18 +26,36 @@ export default function ChoicePills<Value extends string>({
   getLabel = formatEnumLabel,
   variant = 'field',
 }: Props<Value>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetsRef = useRef(new Map<Value | null, number>());
+
+  const scrollToOption = useCallback((option: Value | null) => {
+    const x = Math.max(0, (offsetsRef.current.get(option) ?? 0) - MAX_SELECTED_OFFSET);
+    scrollRef.current?.scrollTo({ x });
+  }, []);
+
+  useEffect(() => scrollToOption(value), [scrollToOption, value]);
+
+  function recordOffset(option: Value, offset: number) {
+    offsetsRef.current.set(option, offset);
+    if (option === value) {
+      scrollToOption(option);
+    }
+  }
+
   const pills = options.map(option => (
     <Pill
       key={option}
       label={getLabel(option)}
       isSelected={option === value}
       onPress={() => onChange(option)}
+      onLayout={event => recordOffset(option, event.nativeEvent.layout.x)}
     />
   ));
   return (
     <View role="radiogroup" aria-label={label} className="gap-0.5">
       {variant === 'filter' ? (
-        <HorizontalScroll>{pills}</HorizontalScroll>
+        <HorizontalScroll ref={scrollRef}>{pills}</HorizontalScroll>
       ) : (
         <>
           <Typography variant="overline">{label}</Typography>

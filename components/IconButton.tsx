@@ -1,5 +1,6 @@
 import clsx from 'clsx';
-import { Pressable } from 'react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
+import { useColors } from '../theme/colors';
 import Icon, { type IconSource } from './Icon';
 
 const VARIANTS = {
@@ -16,6 +17,7 @@ interface Props {
   variant?: keyof typeof VARIANTS;
   iconSize?: number;
   isDisabled?: boolean;
+  isBusy?: boolean;
 }
 
 export default function IconButton({
@@ -25,13 +27,16 @@ export default function IconButton({
   variant = 'plain',
   iconSize,
   isDisabled = false,
+  isBusy = false,
 }: Props) {
   const { background, color } = VARIANTS[variant];
+  const colors = useColors();
   return (
     <Pressable
       role="button"
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       className={clsx(
         'h-touch w-touch items-center justify-center rounded-full active:opacity-60',
@@ -39,7 +44,11 @@ export default function IconButton({
         isDisabled && 'opacity-30',
       )}
     >
-      <Icon source={icon} color={color} size={iconSize} />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon source={icon} color={color} size={iconSize} />
+      )}
     </Pressable>
   );
 }

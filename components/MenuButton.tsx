@@ -4,7 +4,7 @@ import IconButton from './IconButton';
 import MenuSheet, { type MenuItem } from './MenuSheet';
 
 interface Props extends Partial<
-  Pick<ComponentProps<typeof IconButton>, 'icon' | 'variant' | 'isDisabled'>
+  Pick<ComponentProps<typeof IconButton>, 'icon' | 'variant' | 'isDisabled' | 'isBusy'>
 > {
   label: string;
   /** The menu's title, if it differs from the button's label. */

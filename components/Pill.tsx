@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { Pressable, View } from 'react-native';
+import { type LayoutChangeEvent, Pressable, View } from 'react-native';
 import Typography from './Typography';
 
 interface Props {
@@ -7,14 +7,16 @@ interface Props {
   onPress: () => void;
   /** Omit for a pill that is a plain button and not one of a set of choices. */
   isSelected?: boolean;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export default function Pill({ label, onPress, isSelected }: Props) {
+export default function Pill({ label, onPress, isSelected, onLayout }: Props) {
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       className="min-h-touch min-w-touch max-w-64 justify-center active:opacity-70"
     >
       <View

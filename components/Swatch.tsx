@@ -44,7 +44,7 @@ export default memo(function Swatch({
       role="img"
       aria-label={hex === null ? emptyLabel : describeSwatch(hex, coverage)}
       className={clsx(
-        'items-center justify-center overflow-hidden border border-[#80808066]',
+        'items-center justify-center overflow-hidden border border-swatch',
         SIZE_CLASSES[size],
       )}
       style={{ backgroundColor: hex ?? 'transparent' }}

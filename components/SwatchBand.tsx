@@ -5,6 +5,7 @@ import { describeColor } from '../domain/colorName';
 const SIZE_CLASSES = {
   thin: 'h-5 rounded-full border',
   medium: 'h-10 rounded-medium border',
+  thumbnail: 'h-10 w-20 rounded-medium border',
   cover: 'h-20 border-b',
 };
 
@@ -21,7 +22,7 @@ export default function SwatchBand({ hexes, size = 'medium' }: Props) {
       accessible
       role="img"
       aria-label={`Colors: ${colorNames.join(', ') || 'none'}`}
-      className={clsx('flex-row overflow-hidden border-[#80808066] bg-well', SIZE_CLASSES[size])}
+      className={clsx('flex-row overflow-hidden border-swatch bg-well', SIZE_CLASSES[size])}
     >
       {hexes.map((hex, index) => (
         <View key={index} style={{ flex: 1, backgroundColor: hex ?? 'transparent' }} />

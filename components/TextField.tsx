@@ -3,16 +3,20 @@ import type { Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useColors } from '../theme/colors';
 import InlineError from './InlineError';
+import SuggestionPills from './SuggestionPills';
 import Typography from './Typography';
 
 interface Props extends TextInputProps {
   label: string;
   error?: string;
+  /** Earlier values, offered below the field. */
+  suggestions?: readonly string[];
   ref?: Ref<TextInput>;
 }
 
-export default function TextField({ label, error, className, ...inputProps }: Props) {
+export default function TextField({ label, error, suggestions, className, ...inputProps }: Props) {
   const colors = useColors();
+  const { value = '', onChangeText } = inputProps;
   return (
     <View className={clsx('gap-1.5', className)}>
       <Typography variant="overline" aria-hidden>
@@ -30,6 +34,9 @@ export default function TextField({ label, error, className, ...inputProps }: Pr
         {...inputProps}
       />
       <InlineError message={error} />
+      {suggestions && onChangeText && (
+        <SuggestionPills suggestions={suggestions} text={value} onChoose={onChangeText} />
+      )}
     </View>
   );
 }

@@ -76,6 +76,7 @@ export const additiveSchema = z.object({
 });
 
 export type LayerFields = z.output<typeof layerFieldsSchema>;
+export type LayerScaling = Pick<LayerFields, 'targetDrops' | 'lossPercent'>;
 export type Layer = z.output<typeof layerSchema>;
 export type Ingredient = z.output<typeof ingredientSchema>;
 export type Additive = z.output<typeof additiveSchema>;

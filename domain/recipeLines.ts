@@ -1,3 +1,4 @@
+import type { LayerScaling } from './layer';
 import type { Mix, RecipeBottle, RecipeDraft } from './recipe';
 import { type ScaledMix, scaleMix } from './scaling';
 import { DEFAULT_SETTINGS } from './settings';
@@ -46,7 +47,7 @@ export function getMeasuredParts(mix: Mix<unknown>): number[] {
 }
 
 /** Null without saved scaling, or when the saved target is too small for the current rows. */
-export function getSavedScaling(recipe: RecipeDraft<unknown>): ScaledMix | null {
+export function getSavedScaling(recipe: LayerScaling & Mix<unknown>): ScaledMix | null {
   if (recipe.targetDrops === null) {
     return null;
   }

@@ -37,11 +37,7 @@ export default function SchemeChooser({ onChoose, selectedSchemeId, header }: Pr
             ListHeaderComponent={header}
             renderItem={({ item: scheme }) => (
               <ListRow
-                leading={
-                  <View className="w-20">
-                    <SwatchBand hexes={scheme.predictedHexes} />
-                  </View>
-                }
+                leading={<SwatchBand size="thumbnail" hexes={scheme.predictedHexes} />}
                 title={scheme.name}
                 subtitle={formatCount(scheme.predictedHexes.length, 'layer')}
                 trailing={scheme.id === selectedSchemeId && <CheckMark isChecked />}
