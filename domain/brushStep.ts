@@ -1,9 +1,12 @@
 import * as z from 'zod/mini';
 import { createId } from './ids';
+import { getLayerTitle } from './layer';
 import { MAX_MODEL_COUNT } from './miniature';
-import { recipeSchema } from './recipe';
+import { type LayerRecipe, type Recipe, recipeSchema } from './recipe';
 import {
+  MAX_LINE_LENGTH,
   createIntegerSchema,
+  createRequiredTextSchema,
   idSchema,
   lineSchema,
   positionSchema,
@@ -29,7 +32,23 @@ export const brushStepSchema = z.object({
   frozenAt: z.nullable(timestampSchema),
 });
 
+export const typedStepFieldsSchema = z.object({
+  text: createRequiredTextSchema(MAX_LINE_LENGTH, 'Describe the step.'),
+});
+
 export type BrushStep = z.output<typeof brushStepSchema>;
+
+export interface StepDetail extends BrushStep {
+  /** The frozen recipe, or else that of `currentLayer`. Null for a typed step. */
+  recipe: Recipe | null;
+  /** The step's layer as it is today. Null unless it is in the miniature's present scheme. */
+  currentLayer: LayerRecipe | null;
+}
+
+/** The part of a step that is needed to name it. */
+export interface StepHeading extends Pick<BrushStep, 'id' | 'text'> {
+  recipe: Pick<Recipe, 'title' | 'type' | 'area'> | null;
+}
 
 export function createBrushStep(
   fields: Pick<BrushStep, 'miniatureId' | 'layerId' | 'position' | 'text'>,
@@ -47,4 +66,16 @@ export function createBrushStep(
 
 export function isLinkedStep(step: BrushStep): boolean {
   return step.layerId !== null && step.frozenRecipe === null;
+}
+
+export function isTypedStep(step: BrushStep): boolean {
+  return step.text !== '';
+}
+
+export function createStepDetail(step: BrushStep, currentLayer: LayerRecipe | null): StepDetail {
+  return { ...step, currentLayer, recipe: step.frozenRecipe ?? currentLayer };
+}
+
+export function getStepTitle({ text, recipe }: StepHeading): string {
+  return recipe ? getLayerTitle(recipe) : text;
 }

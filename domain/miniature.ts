@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { formatCount, formatEnumLabel, joinDetails } from './text';
 import {
   createIntegerSchema,
   idSchema,
@@ -41,3 +42,16 @@ export const miniatureSchema = z.extend(miniatureFieldsSchema, {
 
 export type MiniatureFields = z.output<typeof miniatureFieldsSchema>;
 export type Miniature = z.output<typeof miniatureSchema>;
+
+export interface MiniatureProgress {
+  stepCount: number;
+  doneStepCount: number;
+}
+
+/** "Unit · 10 models". */
+export function formatMiniatureKind({
+  kind,
+  modelCount,
+}: Pick<Miniature, 'kind' | 'modelCount'>): string {
+  return joinDetails(formatEnumLabel(kind), formatCount(modelCount, 'model'));
+}

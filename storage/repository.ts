@@ -1,5 +1,6 @@
 import type { Entities, TableName } from '../domain/entities';
 import type { BottleQueries } from './bottleQueries';
+import type { ProjectQueries } from './projectQueries';
 import type { SchemeQueries } from './schemeQueries';
 
 /** Each entry must hold: a value means "equals", a list "is one of", and null "is null". */
@@ -27,6 +28,7 @@ export interface Table<Row> extends TableReader<Row> {
 /** Reads that aggregate or use derived columns, which a Filter cannot express. */
 export interface Queries {
   bottleQueries: BottleQueries;
+  projectQueries: ProjectQueries;
   schemeQueries: SchemeQueries;
 }
 

@@ -2,6 +2,7 @@ import type { TableName } from '../../domain/entities';
 import type { Store } from '../repository';
 import { createBottleQueries } from './bottleQueries';
 import type { Database } from './database';
+import { createProjectQueries } from './projectQueries';
 import { createSchemeQueries } from './schemeQueries';
 import { createTable } from './table';
 
@@ -22,6 +23,7 @@ export function createStore(database: Database, changedTables = new Set<TableNam
     checklistTicks: openTable('checklistTicks'),
     settings: openTable('settings'),
     bottleQueries: createBottleQueries(database),
+    projectQueries: createProjectQueries(database),
     schemeQueries: createSchemeQueries(database),
   };
 }

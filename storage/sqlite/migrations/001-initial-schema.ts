@@ -109,7 +109,8 @@ export const INITIAL_SCHEMA = [
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   ) STRICT`,
-  'CREATE INDEX miniaturesByProject ON miniatures (projectId)',
+  'CREATE UNIQUE INDEX miniaturesByProject ON miniatures (projectId, id)',
+  'CREATE INDEX miniaturesByActivity ON miniatures (projectId, updatedAt, id, status, kind, modelCount)',
   'CREATE INDEX miniaturesByScheme ON miniatures (schemeId)',
   'CREATE INDEX miniaturesByDeskStep ON miniatures (deskStepId)',
 
@@ -143,7 +144,7 @@ export const INITIAL_SCHEMA = [
     ${defineOwnerColumn('miniature')},
     ${defineOwnerColumn('layer')}
   ) STRICT`,
-  'CREATE INDEX photosByOwner ON photos (ownerId)',
+  'CREATE INDEX photosByOwner ON photos (ownerId, kind, takenAt, id)',
   'CREATE INDEX photosByProject ON photos (projectId)',
   'CREATE INDEX photosByMiniature ON photos (miniatureId)',
   'CREATE INDEX photosByLayer ON photos (layerId)',
