@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { useServiceContext } from '../contexts/ServicesContext';
 import { formatCount } from '../domain/text';
 import { restoreBackup } from '../services/backup/restoreBackup';
 import { type BackupResult, saveBackup } from '../services/backup/saveBackup';
 import { countLibrary } from '../services/library';
-import { useAction } from './useAction';
+import { useProgressAction } from './useProgressAction';
 import { type RestoreFlow, useRestoreFlow } from './useRestoreFlow';
 import { useServiceQuery } from './useServiceQuery';
 
@@ -13,7 +12,7 @@ const BACKUP_FAILED_MESSAGE = 'Couldn’t save the backup. Check the free space 
 
 export interface BackupFlow {
   isPending: boolean;
-  percent: number;
+  progress: number;
   start: () => void;
 }
 
@@ -22,14 +21,10 @@ export const useLibraryCountsQuery = () =>
 
 export function useSaveBackup(): BackupFlow {
   const { showToast } = useFeedback();
-  const [percent, setPercent] = useState(0);
-  const { run, isPending } = useAction(context => {
+  const { run, isPending, progress } = useProgressAction((context, onProgress) => {
     const { display } = context.platform;
-    setPercent(0);
     display.setKeepAwake(true);
-    return saveBackup(context, {
-      onProgress: fraction => setPercent(Math.round(100 * fraction)),
-    }).finally(() => display.setKeepAwake(false));
+    return saveBackup(context, onProgress).finally(() => display.setKeepAwake(false));
   }, BACKUP_FAILED_MESSAGE);
 
   function reportResult(result: BackupResult) {
@@ -43,7 +38,7 @@ export function useSaveBackup(): BackupFlow {
     }
   }
 
-  return { isPending, percent, start: () => run(undefined, { onSuccess: reportResult }) };
+  return { isPending, progress, start: () => run(undefined, { onSuccess: reportResult }) };
 }
 
 export function useRestoreBackup(): RestoreFlow {

@@ -3,7 +3,7 @@ import { useFeedback } from '../contexts/FeedbackContext';
 import { UserFacingError } from '../domain/errors';
 import type { Platform } from '../platform/ports';
 import { type VerifiedBackup, discardBackup, pickBackup } from '../services/backup/pickBackup';
-import type { TaskMonitor } from '../services/progress';
+import type { TimeSliceOptions } from '../services/timeSlicing';
 
 const RESTORE_FAILED_MESSAGE = 'Couldn’t restore. Nothing was changed.';
 
@@ -18,7 +18,8 @@ const RESTORING: RestoreStep = { name: 'restoring' };
 
 export interface RestoreFlow {
   step: RestoreStep;
-  percent: number;
+  /** From 0 to 1 while checking or restoring. */
+  progress: number;
   isCancelling: boolean;
   start: () => void;
   confirm: () => void;
@@ -31,24 +32,24 @@ export interface RestoreFlow {
  */
 export function useRestoreFlow(
   platform: Platform,
-  restore: (backup: VerifiedBackup, monitor: TaskMonitor) => Promise<void>,
+  restore: (backup: VerifiedBackup, options: TimeSliceOptions) => Promise<void>,
 ): RestoreFlow {
   const { showToast } = useFeedback();
   const [step, setStep] = useState(IDLE);
-  const [percent, setPercent] = useState(0);
+  const [progress, setProgress] = useState(0);
   const [isCancelling, setIsCancelling] = useState(false);
   const runningTaskRef = useRef<AbortController>(null);
 
   /** Shows `progressStep` once `task` reports progress, then the step that it returns. */
   async function runTask(
     progressStep: RestoreStep,
-    task: (monitor: TaskMonitor) => Promise<RestoreStep>,
+    task: (options: Required<TimeSliceOptions>) => Promise<RestoreStep>,
   ) {
     runningTaskRef.current = new AbortController();
     const { signal } = runningTaskRef.current;
     const onProgress = (fraction: number) => {
       setStep(progressStep);
-      setPercent(Math.round(100 * fraction));
+      setProgress(fraction);
     };
     platform.display.setKeepAwake(true);
     try {
@@ -71,8 +72,12 @@ export function useRestoreFlow(
       return;
     }
     setStep({ name: 'picking' });
-    void runTask(CHECKING, async monitor => {
-      const backup = await pickBackup(platform, monitor);
+    void runTask(CHECKING, async options => {
+      const backup = await pickBackup(platform, options);
+      if (backup && options.signal.aborted) {
+        await discardBackup(platform, backup);
+        return IDLE;
+      }
       return backup ? { name: 'review', backup } : IDLE;
     });
   }
@@ -81,9 +86,9 @@ export function useRestoreFlow(
     if (runningTaskRef.current || step.name !== 'review') {
       return;
     }
-    void runTask(RESTORING, async monitor => {
-      monitor.onProgress(0);
-      await restore(step.backup, monitor);
+    void runTask(RESTORING, async options => {
+      options.onProgress(0);
+      await restore(step.backup, options);
       showToast({ message: 'Backup restored.' });
       return IDLE;
     });
@@ -99,5 +104,5 @@ export function useRestoreFlow(
     }
   }
 
-  return { step, percent, isCancelling, start, confirm, cancel };
+  return { step, progress, isCancelling, start, confirm, cancel };
 }

@@ -9,12 +9,17 @@ import {
 } from '../domain/library';
 import type { Store, StoreReader, Table } from '../storage/repository';
 import type { ServiceContext } from './context';
-import { SILENT_MONITOR, mapWithProgress } from './progress';
+import { type TimeSliceOptions, mapInTimeSlices } from './timeSlicing';
 
-export async function readLibrary(store: StoreReader, monitor = SILENT_MONITOR): Promise<Library> {
+export async function readLibrary(
+  store: StoreReader,
+  options: TimeSliceOptions = {},
+): Promise<Library> {
   const library = createEmptyLibrary();
-  await mapWithProgress(TABLE_NAMES, monitor, async tableName =>
-    appendBatch(library, { tableName, rows: await store[tableName].findMany() }),
+  await mapInTimeSlices(
+    TABLE_NAMES,
+    async tableName => appendBatch(library, { tableName, rows: await store[tableName].findMany() }),
+    options,
   );
   return library;
 }
@@ -29,12 +34,12 @@ function insertBatch<Name extends TableName>(
 export async function replaceLibrary(
   store: Store,
   library: Library,
-  monitor = SILENT_MONITOR,
+  options: TimeSliceOptions = {},
 ): Promise<void> {
   for (const tableName of [...TABLE_NAMES].reverse()) {
     await store[tableName].deleteMany({});
   }
-  await mapWithProgress(splitIntoBatches(library), monitor, batch => insertBatch(store, batch));
+  await mapInTimeSlices(splitIntoBatches(library), batch => insertBatch(store, batch), options);
 }
 
 export function countLibrary({ repository }: ServiceContext): Promise<LibraryCounts> {

@@ -12,7 +12,7 @@ interface Props {
 /** Becomes a progress bar while the backup runs. */
 export default function BackupButton({ flow, label, variant }: Props) {
   return flow.isPending ? (
-    <TaskProgress label="Backing up" percent={flow.percent} />
+    <TaskProgress label="Backing up" progress={flow.progress} />
   ) : (
     <Button label={label} icon={Archive} variant={variant} onPress={flow.start} />
   );

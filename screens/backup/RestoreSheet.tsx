@@ -19,7 +19,7 @@ interface Props {
 
 /** One sheet for every step of `flow`, because iOS cannot swap one Modal for another. */
 export default function RestoreSheet({
-  flow: { step, percent, isCancelling, confirm, cancel },
+  flow: { step, progress, isCancelling, confirm, cancel },
   currentCounts,
   warning = 'Restoring replaces everything now in Ferrule, settings included. This can’t be undone.',
 }: Props) {
@@ -50,7 +50,7 @@ export default function RestoreSheet({
         ) : (
           <TaskProgress
             label={isCancelling ? 'Stopping' : PROGRESS_LABELS[step.name]}
-            percent={percent}
+            progress={progress}
           />
         )}
       </ScrollContent>

@@ -14,8 +14,9 @@ import { type Library, appendBatch, createEmptyLibrary } from '../../domain/libr
 import type { DatabasePort, FileSystemPort, Platform, ZipPort } from '../../platform/ports';
 import { runOnScratchDatabase } from '../databaseFiles';
 import { replaceLibrary } from '../library';
-import { SILENT_MONITOR, type TaskMonitor, createStage, mapWithProgress } from '../progress';
 import { createTemporaryDirectory, tryRemovePath } from '../temporaryFiles';
+import { type TimeSliceOptions, mapInTimeSlices } from '../timeSlicing';
+import { type StageOptions, createStage } from './stages';
 
 /** No entry of a valid archive can have this name. */
 const PICKED_ARCHIVE_NAME = 'picked.backup.zip';
@@ -34,7 +35,7 @@ export interface VerifiedBackup {
 async function extractArchive(
   zip: ZipPort,
   { path, targetDirectory }: { path: string; targetDirectory: string },
-  { onProgress }: TaskMonitor,
+  { onProgress }: StageOptions,
 ): Promise<ArchiveEntry[]> {
   const entries = await zip.listEntries(path).catch(() => {
     throw new InvalidBackupError('notZip');
@@ -60,35 +61,47 @@ async function readJsonText(files: FileSystemPort, path: string): Promise<string
 async function readVerifiedFiles(
   files: FileSystemPort,
   { directory, digests }: { directory: string; digests: FileDigest[] },
-  monitor: TaskMonitor,
+  options: TimeSliceOptions,
 ): Promise<Library> {
-  await mapWithProgress(digests, createStage(monitor, 0, 0.4), async ({ name, sha256 }) => {
-    if ((await files.hashFile(`${directory}/${name}`)) !== sha256) {
-      throw new InvalidBackupError('damaged');
-    }
-  });
+  await mapInTimeSlices(
+    digests,
+    async ({ name, sha256 }) => {
+      if ((await files.hashFile(`${directory}/${name}`)) !== sha256) {
+        throw new InvalidBackupError('damaged');
+      }
+    },
+    createStage(options, 0, 0.4),
+  );
 
   const library = createEmptyLibrary();
   const recordFiles = digests.flatMap(({ name }) => {
     const tableName = findTableName(name);
     return tableName ? [{ tableName, path: `${directory}/${name}` }] : [];
   });
-  await mapWithProgress(recordFiles, createStage(monitor, 0.4, 1), async ({ tableName, path }) => {
-    const rows = parseRecordFile(tableName, await readJsonText(files, path));
-    appendBatch(library, { tableName, rows });
-  });
+  await mapInTimeSlices(
+    recordFiles,
+    async ({ tableName, path }) => {
+      const rows = parseRecordFile(tableName, await readJsonText(files, path));
+      appendBatch(library, { tableName, rows });
+    },
+    createStage(options, 0.4, 1),
+  );
   return library;
 }
 
 /** Lets SQLite check references and uniqueness, by restoring the rows into a scratch database. */
-async function verifyConstraints(databases: DatabasePort, library: Library, monitor: TaskMonitor) {
+async function verifyConstraints(
+  databases: DatabasePort,
+  library: Library,
+  options: TimeSliceOptions,
+) {
   // An upsert would merge rows that share an id.
   if (Object.values(library).some(rows => new Set(getIds(rows)).size < rows.length)) {
     throw new InvalidBackupError('invalidRecords');
   }
   try {
     await runOnScratchDatabase(databases, repository =>
-      repository.runTransaction(store => replaceLibrary(store, library, monitor)),
+      repository.runTransaction(store => replaceLibrary(store, library, options)),
     );
   } catch (error) {
     const isViolation = String(error).includes('constraint failed');
@@ -99,13 +112,13 @@ async function verifyConstraints(databases: DatabasePort, library: Library, moni
 async function verifyArchive(
   { databases, files, zip }: Platform,
   { path, directory }: { path: string; directory: string },
-  monitor: TaskMonitor,
+  options: TimeSliceOptions,
 ): Promise<VerifiedBackup> {
-  monitor.onProgress(0);
+  options.onProgress?.(0);
   const entries = await extractArchive(
     zip,
     { path, targetDirectory: directory },
-    createStage(monitor, 0, 0.3),
+    createStage(options, 0, 0.3),
   );
   await tryRemovePath(files, path);
 
@@ -116,13 +129,13 @@ async function verifyArchive(
   const library = await readVerifiedFiles(
     files,
     { directory, digests },
-    createStage(monitor, 0.3, 0.8),
+    createStage(options, 0.3, 0.8),
   );
   const createdAt = library.settings[0]?.lastBackupAt;
   if (!createdAt) {
     throw new InvalidBackupError('invalidRecords');
   }
-  await verifyConstraints(databases, library, createStage(monitor, 0.8, 1));
+  await verifyConstraints(databases, library, createStage(options, 0.8, 1));
 
   const hashesByName = new Map(digests.map(({ name, sha256 }) => [name, sha256]));
   const missingPhotos = library.photos.filter(photo => !hashesByName.has(getPhotoEntryName(photo)));
@@ -135,7 +148,7 @@ async function verifyArchive(
  */
 export async function pickBackup(
   platform: Platform,
-  monitor = SILENT_MONITOR,
+  options: TimeSliceOptions = {},
 ): Promise<VerifiedBackup | null> {
   const directory = await createTemporaryDirectory(platform.files);
   const path = `${directory}/${PICKED_ARCHIVE_NAME}`;
@@ -149,7 +162,7 @@ export async function pickBackup(
       throw new InvalidBackupError('tooLarge');
     }
     if (outcome === 'picked') {
-      backup = await verifyArchive(platform, { path, directory }, monitor);
+      backup = await verifyArchive(platform, { path, directory }, options);
     }
     return backup;
   } finally {

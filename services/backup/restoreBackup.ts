@@ -7,8 +7,9 @@ import { replaceUnreadableDatabase } from '../databaseFiles';
 import { replaceLibrary } from '../library';
 import { removeUnreferencedPhotoFiles } from '../orphanedFiles';
 import { getPhotoPath } from '../photos/photoFiles';
-import { SILENT_MONITOR, createStage, mapWithProgress } from '../progress';
+import { type TimeSliceOptions, mapInTimeSlices } from '../timeSlicing';
 import { type VerifiedBackup, discardBackup } from './pickBackup';
+import { createStage } from './stages';
 
 /**
  * Moves the photo's file into app storage, and returns its `fileUri`. Never overwrites: an
@@ -39,7 +40,7 @@ async function installPhotoFile(
 export async function restoreBackup(
   context: ServiceContext,
   backup: VerifiedBackup,
-  monitor = SILENT_MONITOR,
+  options: TimeSliceOptions = {},
 ): Promise<void> {
   const { repository, platform } = context;
   const { files } = platform;
@@ -51,16 +52,16 @@ export async function restoreBackup(
         affectedUris.push(fileUri);
       }
       await files.makeDirectory(getPhotoPath(files, PHOTO_DIRECTORY));
-      const photos = await mapWithProgress(
+      const photos = await mapInTimeSlices(
         backup.library.photos,
-        createStage(monitor, 0, 0.4),
         async photo => {
           const fileUri = await installPhotoFile(files, backup, photo);
           affectedUris.push(fileUri);
           return { ...photo, fileUri };
         },
+        createStage(options, 0, 0.4),
       );
-      await replaceLibrary(store, { ...backup.library, photos }, createStage(monitor, 0.4, 1));
+      await replaceLibrary(store, { ...backup.library, photos }, createStage(options, 0.4, 1));
     });
   } finally {
     // Removes the replaced photos after a commit, and the installed ones after a rollback.
@@ -74,9 +75,9 @@ export async function restoreBackup(
 export function restoreOverUnreadableDatabase(
   platform: Platform,
   backup: VerifiedBackup,
-  monitor = SILENT_MONITOR,
+  options: TimeSliceOptions = {},
 ): Promise<void> {
   return replaceUnreadableDatabase(platform.databases, repository =>
-    restoreBackup({ repository, platform }, backup, monitor),
+    restoreBackup({ repository, platform }, backup, options),
   );
 }

@@ -10,13 +10,14 @@ import { UserFacingError } from '../../domain/errors';
 import { type Library, splitIntoBatches } from '../../domain/library';
 import type { Photo } from '../../domain/photo';
 import { getTimestamp } from '../../domain/time';
-import type { FileSystemPort, Platform } from '../../platform/ports';
+import type { FileSystemPort, Platform, ProgressListener } from '../../platform/ports';
 import type { ServiceContext } from '../context';
 import { readLibrary } from '../library';
 import { getPhotoPath } from '../photos/photoFiles';
-import { SILENT_MONITOR, type TaskMonitor, createStage, mapWithProgress } from '../progress';
 import { updateSettings } from '../settings/settings';
 import { createTemporaryDirectory, tryRemovePath } from '../temporaryFiles';
+import { type TimeSliceOptions, mapInTimeSlices } from '../timeSlicing';
+import { createStage } from './stages';
 
 export type BackupResult =
   { outcome: 'saved'; missingPhotoCount: number } | { outcome: 'cancelled' };
@@ -54,21 +55,21 @@ async function findPhotoFile(files: FileSystemPort, photo: Photo): Promise<Sourc
 async function writeArchive(
   { files, zip }: Platform,
   { library, directory, targetPath }: { library: Library; directory: string; targetPath: string },
-  monitor: TaskMonitor,
+  options: TimeSliceOptions,
 ): Promise<{ missingPhotoCount: number }> {
-  const recordFiles = await mapWithProgress(
-    splitIntoBatches(library),
-    createStage(monitor, 0, 0.3),
-    ({ tableName, rows }, index) => {
+  const recordFiles = await mapInTimeSlices(
+    [...splitIntoBatches(library).entries()],
+    ([index, { tableName, rows }]) => {
       const text = JSON.stringify(rows);
       parseRecordFile(tableName, text);
       return writeSourceFile(files, directory, getRecordFileName(tableName, index), text);
     },
+    createStage(options, 0, 0.3),
   );
-  const photoLookups = await mapWithProgress(
+  const photoLookups = await mapInTimeSlices(
     library.photos,
-    createStage(monitor, 0.3, 0.5),
     photo => findPhotoFile(files, photo),
+    createStage(options, 0.3, 0.5),
   );
   const photoFiles = photoLookups.filter(file => file !== null);
   const contentFiles = [...recordFiles, ...photoFiles];
@@ -82,7 +83,7 @@ async function writeArchive(
   await zip.createZip({
     sourcePaths: sources.map(source => source.path),
     targetPath,
-    onProgress: createStage(monitor, 0.5, 1).onProgress,
+    onProgress: createStage(options, 0.5, 1).onProgress,
   });
   const sourceNames = sources.map(source => source.name);
   if (!hasExactNames(await zip.listEntries(targetPath), sourceNames)) {
@@ -94,12 +95,12 @@ async function writeArchive(
 /** Asks where to save a backup, and records its date only once it has been saved there. */
 export async function saveBackup(
   context: ServiceContext,
-  monitor = SILENT_MONITOR,
+  onProgress?: ProgressListener,
 ): Promise<BackupResult> {
   const { repository, platform } = context;
   const lastBackupAt = getTimestamp();
   const library = await repository.runQuery(store =>
-    readLibrary(store, createStage(monitor, 0, 0.05)),
+    readLibrary(store, createStage({ onProgress }, 0, 0.05)),
   );
   library.settings = library.settings.map(settings => ({ ...settings, lastBackupAt }));
 
@@ -109,7 +110,7 @@ export async function saveBackup(
     const { missingPhotoCount } = await writeArchive(
       platform,
       { library, directory, targetPath: path },
-      createStage(monitor, 0.05, 1),
+      createStage({ onProgress }, 0.05, 1),
     );
     const outcome = await platform.filePicker.saveFile({ path, mimeType: 'application/zip' });
     if (outcome === 'cancelled') {
