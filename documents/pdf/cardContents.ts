@@ -1,0 +1,64 @@
+import { type BrushStep, isLinkedStep } from '../../domain/brushStep';
+import { getLayerTitle } from '../../domain/layer';
+import { formatMiniatureKind } from '../../domain/miniature';
+import type { MiniatureDetail } from '../../domain/miniatureDetail';
+import type { Photo } from '../../domain/photo';
+import type { LayerRecipe } from '../../domain/recipe';
+import type { SchemeFields } from '../../domain/scheme';
+import { joinDetails } from '../../domain/text';
+import { formatDate } from '../../domain/time';
+import type { PaintCard } from './paintCard';
+
+export type PhotosByOwner = ReadonlyMap<string, readonly Photo[]>;
+
+export function createSchemeCard(
+  scheme: SchemeFields,
+  layers: readonly LayerRecipe[],
+  photosByOwner: PhotosByOwner,
+): PaintCard {
+  return {
+    label: 'Paint card',
+    title: scheme.name,
+    subtitle: '',
+    description: scheme.description,
+    steps: layers.map(layer => ({ content: layer, isDone: false, history: '' })),
+    photos: layers.flatMap((layer, index) => {
+      const subject = `Step ${index + 1}: ${getLayerTitle(layer)}`;
+      return (photosByOwner.get(layer.id) ?? []).map(photo => ({ ...photo, subject }));
+    }),
+  };
+}
+
+function formatStepHistory(
+  { doneAt, frozenAt, modelsDone }: BrushStep,
+  modelCount: number,
+): string {
+  if (doneAt !== null) {
+    return `Painted ${formatDate(doneAt)}`;
+  }
+  return joinDetails(
+    modelsDone > 0 ? `${modelsDone} of ${modelCount} models` : 'Not ticked',
+    frozenAt !== null && `recorded ${formatDate(frozenAt)}`,
+  );
+}
+
+/** The frozen and typed steps. A step that still follows the scheme has not been painted. */
+export function createPaintedCard(
+  { miniature, project, steps }: MiniatureDetail,
+  photos: readonly Photo[],
+): PaintCard {
+  return {
+    label: 'As painted',
+    title: miniature.name,
+    subtitle: joinDetails(project.name, formatMiniatureKind(miniature)),
+    description: '',
+    steps: steps
+      .filter(step => !isLinkedStep(step))
+      .map(step => ({
+        content: step.frozenRecipe ?? step.text,
+        isDone: step.done,
+        history: formatStepHistory(step, miniature.modelCount),
+      })),
+    photos: photos.map(photo => ({ ...photo, subject: '' })),
+  };
+}
