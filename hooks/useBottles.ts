@@ -1,14 +1,38 @@
 import {
+  findBottle,
+  getInventoryLookup,
+  listBottleUsages,
+  listBrandRanges,
+} from '../services/bottles/bottleReads';
+import {
   deleteBottle,
   listBottles,
   replaceBottleInLayers,
   saveBottle,
+  setBottleStock,
 } from '../services/bottles/bottles';
-import { useAction } from './useAction';
+import { listShoppingItems, shareShoppingList } from '../services/bottles/shoppingList';
+import { EXPORT_FAILED_MESSAGE, useAction } from './useAction';
 import { useServiceQuery } from './useServiceQuery';
 
-export const useBottlesQuery = () => useServiceQuery(['inventory', 'list'], listBottles);
+// Comparing thousands of bottles costs more than rendering the few visible rows again.
+export const useBottlesQuery = () =>
+  useServiceQuery(['inventory', 'list'], listBottles, { structuralSharing: false });
+export const useBottleQuery = (bottleId: string) =>
+  useServiceQuery(['inventory', 'detail', bottleId], context => findBottle(context, bottleId));
+export const useInventoryLookupQuery = () =>
+  useServiceQuery(['inventory', 'lookup'], getInventoryLookup);
+export const useBrandRangesQuery = () =>
+  useServiceQuery(['inventory', 'brandRanges'], listBrandRanges);
+export const useBottleUsagesQuery = (bottleId: string) =>
+  useServiceQuery(['schemes', 'bottleUsages', bottleId], context =>
+    listBottleUsages(context, bottleId),
+  );
+export const useShoppingListQuery = () =>
+  useServiceQuery(['projects', 'shoppingList'], listShoppingItems);
 
 export const useSaveBottle = () => useAction(saveBottle);
+export const useSetBottleStock = () => useAction(setBottleStock);
 export const useDeleteBottle = () => useAction(deleteBottle);
 export const useReplaceBottleInLayers = () => useAction(replaceBottleInLayers);
+export const useShareShoppingList = () => useAction(shareShoppingList, EXPORT_FAILED_MESSAGE);

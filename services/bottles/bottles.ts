@@ -1,21 +1,40 @@
 import {
   type Bottle,
   type BottleFields,
+  type Paint,
   bottleFieldsSchema,
+  createBottleFields,
   getPaintKey,
+  paintSchema,
 } from '../../domain/bottle';
+import { getRequired } from '../../domain/collections';
 import { UserFacingError } from '../../domain/errors';
+import { DUPLICATE_PAINT_MESSAGE } from '../../domain/inventory';
 import type { Layer } from '../../domain/layer';
 import { removeBottle, substituteBottle } from '../../domain/mixEdits';
 import type { MixIngredient } from '../../domain/recipe';
 import { getTimestamp } from '../../domain/time';
 import { parseInput } from '../../domain/validation';
 import type { ServiceContext } from '../context';
-import { rewriteLayersUsingBottle } from './bottleWrites';
+import { ensureBottles, rewriteLayersUsingBottle } from './bottleWrites';
 
 /** Sorted by brand, then name. */
 export function listBottles({ repository }: ServiceContext): Promise<Bottle[]> {
   return repository.runQuery(store => store.bottles.findMany());
+}
+
+/** Returns a bottle for each paint, in order. One that the inventory already has is unchanged. */
+export function addPaints(
+  { repository }: ServiceContext,
+  { paints, status }: { paints: readonly Paint[]; status: 'owned' | 'wishlist' },
+): Promise<Bottle[]> {
+  return repository.runTransaction(async store => {
+    const candidates = paints.map(paint =>
+      createBottleFields(parseInput(paintSchema, paint), status),
+    );
+    const { bottlesByPaintKey } = await ensureBottles(store, candidates);
+    return candidates.map(fields => getRequired(bottlesByPaintKey, getPaintKey(fields)));
+  });
 }
 
 /** Updates the bottle, or creates it if `bottleId` is new. */
@@ -27,7 +46,7 @@ export function saveBottle(
     const validFields = parseInput(bottleFieldsSchema, fields);
     const idsWithSameKey = await store.bottleQueries.findIdsByPaintKey([getPaintKey(validFields)]);
     if (idsWithSameKey.some(id => id !== bottleId)) {
-      throw new UserFacingError('You already have a paint with this brand, range and name.');
+      throw new UserFacingError(DUPLICATE_PAINT_MESSAGE);
     }
     const previous = await store.bottles.findById(bottleId);
     const updatedAt = getTimestamp();
@@ -42,6 +61,16 @@ export function saveBottle(
       await rewriteLayersUsingBottle(store, bottleId, layer => layer);
     }
     return bottle;
+  });
+}
+
+export function setBottleStock(
+  { repository }: ServiceContext,
+  { id, status, quantity }: Pick<Bottle, 'id' | 'status' | 'quantity'>,
+): Promise<void> {
+  return repository.runTransaction(async store => {
+    const bottle = await store.bottles.getById(id);
+    await store.bottles.upsertMany([{ ...bottle, status, quantity, updatedAt: getTimestamp() }]);
   });
 }
 

@@ -1,6 +1,23 @@
+import { sql } from 'kysely';
 import { getIds } from '../../domain/collections';
 import type { BottleQueries } from '../bottleQueries';
 import { type Database, toSqlList } from './database';
+
+/** The distinct bottles of the steps that each project's unfinished miniatures have left. */
+const NEEDED_BOTTLES = sql<{ projectId: string; bottleId: string }>`(
+  WITH openSteps AS (
+    SELECT DISTINCT projectId, iif(frozenRecipe IS NULL, layerId, NULL) AS layerId, frozenRecipe
+    FROM brushSteps JOIN miniatures ON miniatures.id = miniatureId
+    WHERE NOT done AND status <> 'done'
+  )
+  SELECT projectId, bottleId FROM openSteps JOIN ingredients USING (layerId)
+  UNION
+  SELECT projectId, bottleId FROM openSteps JOIN additives USING (layerId)
+  UNION
+  SELECT projectId, value ->> '$.bottle.id' FROM openSteps, json_each(frozenRecipe, '$.ingredients')
+  UNION
+  SELECT projectId, value ->> '$.bottle.id' FROM openSteps, json_each(frozenRecipe, '$.additives')
+)`;
 
 export function createBottleQueries(database: Database): BottleQueries {
   const selectIds = () => database.selectFrom('bottles').select('id');
@@ -23,6 +40,30 @@ export function createBottleQueries(database: Database): BottleQueries {
         )
         .execute();
       return getIds(rows);
+    },
+
+    listPaintKeys() {
+      return selectIds().select(['status', 'paintKey']).execute();
+    },
+
+    listBrandRanges() {
+      return database
+        .selectFrom('bottles')
+        .select(['brand', 'range'])
+        .groupBy(['brand', 'range'])
+        .orderBy(sql`count(*)`, 'desc')
+        .execute();
+    },
+
+    findProjectsNeedingBottles(bottleIds) {
+      return database
+        .selectFrom(NEEDED_BOTTLES.as('needs'))
+        .innerJoin('projects', 'projects.id', 'needs.projectId')
+        .select(['needs.bottleId', 'projects.name as projectName'])
+        .where('needs.bottleId', 'in', toSqlList(bottleIds))
+        .where('projects.status', '!=', 'done')
+        .orderBy('projects.updatedAt', 'desc')
+        .execute();
     },
   };
 }

@@ -1,0 +1,46 @@
+import { splitWords } from '../search/searchTerms';
+
+/** Each catalog brand as painters say it, with the other names that it goes by. */
+const ALIASES_BY_BRAND = {
+  Citadel: ['Citadel Colour', 'Citadel Color', 'Citadel Classic', 'Games Workshop', 'GW'],
+  Vallejo: ['Acrylicos Vallejo'],
+  'Army Painter': ['The Army Painter', 'TAP'],
+  'AK Interactive': ['AK'],
+  'Pro Acryl': ['Monument', 'Monument Hobbies', 'Creature', 'Creature Caster'],
+  Reaper: ['Reaper Miniatures', 'Reaper MSP'],
+  Scale75: ['S75'],
+  P3: ['Formula P3', 'Privateer Press'],
+  'Ammo by Mig': ['Ammo', 'Mig', 'Ammo Mig', 'Ammo by Mig Jimenez'],
+  'Apple Barrel': [],
+  Arteza: [],
+  "Coat d'Arms": ['Coat D Armes'],
+  FolkArt: [],
+  Foundry: ['Wargames Foundry'],
+  Golden: ['Golden Artist Colors'],
+  'Green Stuff World': ['GSW'],
+  Humbrol: [],
+  Italeri: [],
+  Kimera: ['Kimera Kolors'],
+  Liquitex: [],
+  Revell: [],
+  Tamiya: [],
+  Warcolours: [],
+} satisfies Record<string, string[]>;
+
+/** The brands most used on miniatures come first, and the rest alphabetically. */
+export const CATALOG_BRANDS = Object.keys(ALIASES_BY_BRAND);
+
+function getAliasKey(alias: string): string {
+  return splitWords(alias).join('');
+}
+
+const BRANDS_BY_ALIAS_KEY = new Map(
+  Object.entries(ALIASES_BY_BRAND).flatMap(([brand, aliases]) =>
+    [brand, ...aliases].map(alias => [getAliasKey(alias), brand]),
+  ),
+);
+
+/** "The Army Painter" becomes "Army Painter". An unknown brand is returned unchanged. */
+export function normalizeBrandName(brand: string): string {
+  return BRANDS_BY_ALIAS_KEY.get(getAliasKey(brand)) ?? brand;
+}

@@ -1,0 +1,34 @@
+import type { Paint } from '../bottle';
+import { groupBy, uniqueBy } from '../collections';
+import { foldText } from '../text';
+import { CATALOG_BRANDS, normalizeBrandName } from './brands';
+
+type BrandRange = Pick<Paint, 'brand' | 'range'>;
+
+function removeRepeats(values: string[]): string[] {
+  return uniqueBy(values.filter(Boolean), foldText);
+}
+
+/** The brand's ranges in alphabetical order. */
+export function listCatalogRanges(catalog: readonly BrandRange[], brand: string): string[] {
+  const brandPaints = catalog.filter(paint => paint.brand === brand);
+  return [...groupBy(brandPaints, paint => paint.range).keys()].sort();
+}
+
+/** The painter's own brands, then the catalog's. */
+export function listBrandSuggestions(inventory: readonly BrandRange[]): string[] {
+  return removeRepeats([...inventory.map(row => row.brand), ...CATALOG_BRANDS]);
+}
+
+/** The painter's own ranges of `brand`, then the catalog's. */
+export function listRangeSuggestions(
+  inventory: readonly BrandRange[],
+  catalog: readonly BrandRange[],
+  brand: string,
+): string[] {
+  const brandKey = foldText(brand);
+  return removeRepeats([
+    ...inventory.filter(row => foldText(row.brand) === brandKey).map(row => row.range),
+    ...listCatalogRanges(catalog, normalizeBrandName(brand)),
+  ]);
+}

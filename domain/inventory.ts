@@ -1,0 +1,50 @@
+import * as z from 'zod/mini';
+import { type Bottle, type BottleStatus, bottleFieldsSchema, getPaintKey } from './bottle';
+import { getRequired, groupBy } from './collections';
+import { foldText } from './text';
+
+export const DUPLICATE_PAINT_MESSAGE = 'You already have a paint with this brand, range and name.';
+
+/** The inventory by paint key. */
+export type InventoryLookup = ReadonlyMap<string, Pick<Bottle, 'id' | 'status'>>;
+
+export interface Section<Item> {
+  key: string;
+  title: string;
+  items: Item[];
+}
+
+/** A layer that uses a bottle, as a paint or as an additive. */
+export interface BottleUsage {
+  layerId: string;
+  layerTitle: string;
+  layerNumber: number;
+  schemeName: string;
+}
+
+export type StatusFilter = BottleStatus | 'all';
+
+/** The rules of `bottleFieldsSchema`, and that no bottle but `bottleId` is the same paint. */
+export function createBottleFormSchema(bottleId: string, inventory: InventoryLookup | undefined) {
+  return bottleFieldsSchema.check(
+    z.refine(fields => (inventory?.get(getPaintKey(fields))?.id ?? bottleId) === bottleId, {
+      error: DUPLICATE_PAINT_MESSAGE,
+      path: ['name'],
+    }),
+  );
+}
+
+/** Spellings that differ only in case or accents are one brand. Bottles without one come last. */
+export function groupByBrand<Item extends Pick<Bottle, 'brand'>>(
+  bottles: readonly Item[],
+): Section<Item>[] {
+  const brands = new Set(bottles.map(bottle => bottle.brand));
+  const keysByBrand = new Map([...brands].map(brand => [brand, foldText(brand)]));
+  return [...groupBy(bottles, bottle => getRequired(keysByBrand, bottle.brand))]
+    .map(([key, items]) => ({ key, title: items[0]?.brand || 'No brand', items }))
+    .sort((first, second) => Number(first.key === '') - Number(second.key === ''));
+}
+
+export function filterByStatus(bottles: Bottle[], status: StatusFilter): Bottle[] {
+  return status === 'all' ? bottles : bottles.filter(bottle => bottle.status === status);
+}

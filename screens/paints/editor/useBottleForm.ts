@@ -1,0 +1,32 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo } from 'react';
+import { useForm } from 'react-hook-form';
+import type { BottleFields } from '../../../domain/bottle';
+import { createBottleFormSchema } from '../../../domain/inventory';
+import { useInventoryLookupQuery } from '../../../hooks/useBottles';
+
+const NEW_BOTTLE_FIELDS: BottleFields = {
+  brand: '',
+  name: '',
+  range: '',
+  code: '',
+  paintType: 'acrylic',
+  finish: 'matte',
+  swatchHex: null,
+  status: 'owned',
+  quantity: 1,
+  notes: '',
+};
+
+export function useBottleForm(bottleId: string, initialFields: Partial<BottleFields>) {
+  const { data: inventory } = useInventoryLookupQuery();
+  const schema = useMemo(() => createBottleFormSchema(bottleId, inventory), [bottleId, inventory]);
+  const fields = { ...NEW_BOTTLE_FIELDS, ...initialFields };
+  return useForm({
+    resolver: zodResolver(schema),
+    // The stepper edits text, so a numeric default would never compare as unchanged again.
+    defaultValues: { ...fields, quantity: String(fields.quantity) },
+  });
+}
+
+export type BottleForm = ReturnType<typeof useBottleForm>;
