@@ -26,7 +26,7 @@ export interface FileSystemPort {
   /** Creates parent directories too. No other method creates a directory. */
   makeDirectory(path: string): Promise<void>;
   readBase64(path: string): Promise<string>;
-  /** Decodes UTF-8 natively. For files that the app wrote itself. */
+  /** Decodes UTF-8. For files that the app wrote itself. */
   readText(path: string): Promise<string>;
   /** Encodes as UTF-8. A failure can leave a partial file. */
   writeText(path: string, text: string): Promise<void>;

@@ -52,7 +52,7 @@ export function createTable<Name extends TableName>(
       .orderBy(sql.raw(mapping.orderBy))
       .$castTo<SqlRow & Row>()
       .execute();
-    return rows.map(row => Object.assign(row, mapping.decodeFields?.(row as SqlRow)) as Row);
+    return rows.map(row => Object.assign(row, mapping.decodeFields?.(row)) as Row);
   }
 
   async function findById(id: string): Promise<Row | null> {

@@ -1,0 +1,89 @@
+import { useCallback, useState } from 'react';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
+import type { Bottle } from '../../../domain/bottle';
+import type { LayerRecipe } from '../../../domain/recipe';
+import { useReplaceBottleInLayers } from '../../../hooks/useBottles';
+import { useMoveLayer } from '../../../hooks/useLayers';
+import RanOutSheet from '../../mixes/RanOutSheet';
+import LayerCard from './LayerCard';
+import LayerOptionsSheet from './LayerOptionsSheet';
+
+/** Sortables otherwise cancels a drag that starts moving before its hold has registered. */
+const DRAG_FAIL_OFFSET = 200;
+
+interface Props {
+  layers: LayerRecipe[];
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+}
+
+export default function LayerList({ layers, scrollRef }: Props) {
+  const moveLayer = useMoveLayer();
+  const replaceBottle = useReplaceBottleInLayers();
+  const [menuLayer, setMenuLayer] = useState<LayerRecipe | null>(null);
+  const [warning, setWarning] = useState<{ layer: LayerRecipe; bottle: Bottle } | null>(null);
+  // The grid keeps a dropped order, so a failed save remounts it to show the stored one.
+  const [failedMoveCount, setFailedMoveCount] = useState(0);
+
+  const renderLayer = useCallback(
+    ({ item }: { item: LayerRecipe }) => (
+      <LayerCard layer={item} onOpenMenu={setMenuLayer} onOpenWarning={setWarning} />
+    ),
+    [],
+  );
+
+  function saveOrder({ key: layerId, fromIndex, toIndex }: SortableGridDragEndParams<LayerRecipe>) {
+    if (fromIndex !== toIndex) {
+      moveLayer.run(
+        { layerId, toIndex },
+        { onError: () => setFailedMoveCount(count => count + 1) },
+      );
+    }
+  }
+
+  return (
+    <>
+      <Sortable.Grid
+        key={failedMoveCount}
+        data={layers}
+        renderItem={renderLayer}
+        rowGap={10}
+        customHandle
+        dragActivationDelay={0}
+        dragActivationFailOffset={DRAG_FAIL_OFFSET}
+        activeItemScale={1.02}
+        inactiveItemOpacity={1}
+        overDrag="vertical"
+        itemEntering={null}
+        itemExiting={null}
+        scrollableRef={scrollRef}
+        onDragEnd={saveOrder}
+      />
+      {menuLayer && (
+        <LayerOptionsSheet
+          layer={menuLayer}
+          layerCount={layers.length}
+          onClose={() => setMenuLayer(null)}
+        />
+      )}
+      {warning && (
+        <RanOutSheet
+          bottle={warning.bottle}
+          onReplace={(substitutes, scope) => {
+            const { id, schemeId } = warning.layer;
+            replaceBottle.run(
+              {
+                bottleId: warning.bottle.id,
+                substitutes,
+                layerFilter: scope === 'layer' ? { id } : { schemeId },
+              },
+              { onSuccess: () => setWarning(null) },
+            );
+          }}
+          onClose={() => setWarning(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Button from '../../../components/Button';
+import type { Bottle } from '../../../domain/bottle';
+import { getIds } from '../../../domain/collections';
+import { MAX_MIX_ROW_COUNT, type MixAdditive, listMixBottles } from '../../../domain/recipe';
+import PaintChooserSheet from '../../paints/chooser/PaintChooserSheet';
+import AdditiveLabelPills from './AdditiveLabelPills';
+import { createMixRow } from './mixRows';
+import type { MixEditor } from './useMixEditor';
+
+interface Props {
+  mixEditor: MixEditor;
+  /** Called before the bottle's row is added. */
+  onAddBottle: (bottle: Bottle) => void;
+}
+
+export default function AddRowButtons({ mixEditor: { mix, actions }, onAddBottle }: Props) {
+  const [purpose, setPurpose] = useState<'paint' | 'additive' | null>(null);
+  const isAdditive = purpose === 'additive';
+
+  function addRow(fields: Partial<MixAdditive<Bottle>>) {
+    actions.addRow(createMixRow(fields, isAdditive));
+    setPurpose(null);
+  }
+
+  function addBottle(bottle: Bottle) {
+    onAddBottle(bottle);
+    addRow({ bottle, parts: 1 });
+  }
+
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        variant="dashed"
+        icon={Plus}
+        label="Paint"
+        accessibleName="Add paint"
+        isDisabled={mix.ingredients.length >= MAX_MIX_ROW_COUNT}
+        onPress={() => setPurpose('paint')}
+        className="flex-1"
+      />
+      <Button
+        variant="dashed"
+        icon={Plus}
+        label="Additive"
+        accessibleName="Add additive"
+        isDisabled={mix.additives.length >= MAX_MIX_ROW_COUNT}
+        onPress={() => setPurpose('additive')}
+        className="flex-1"
+      />
+      {purpose && (
+        <PaintChooserSheet
+          title={isAdditive ? 'Add an additive' : 'Add a paint'}
+          purpose={purpose}
+          excludedBottleIds={getIds(listMixBottles([mix]))}
+          renderHeader={
+            isAdditive ? query => <AdditiveLabelPills query={query} onChoose={addRow} /> : undefined
+          }
+          onChoose={addBottle}
+          onClose={() => setPurpose(null)}
+        />
+      )}
+    </View>
+  );
+}
