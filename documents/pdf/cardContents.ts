@@ -21,7 +21,7 @@ export function createSchemeCard(
     title: scheme.name,
     subtitle: '',
     description: scheme.description,
-    steps: layers.map(layer => ({ content: layer, isDone: false, history: '' })),
+    steps: layers.map(layer => ({ content: layer, isDone: false, history: [] })),
     photos: layers.flatMap((layer, index) => {
       const subject = `Step ${index + 1}: ${getLayerTitle(layer)}`;
       return (photosByOwner.get(layer.id) ?? []).map(photo => ({ ...photo, subject }));
@@ -29,17 +29,13 @@ export function createSchemeCard(
   };
 }
 
-function formatStepHistory(
-  { doneAt, frozenAt, modelsDone }: BrushStep,
-  modelCount: number,
-): string {
+function formatStepHistory(step: BrushStep, modelCount: number): string[] {
+  const { doneAt, frozenAt, modelsDone } = step;
   if (doneAt !== null) {
-    return `Painted ${formatDate(doneAt)}`;
+    return [`Painted ${formatDate(doneAt)}`];
   }
-  return joinDetails(
-    modelsDone > 0 ? `${modelsDone} of ${modelCount} models` : 'Not ticked',
-    frozenAt !== null && `recorded ${formatDate(frozenAt)}`,
-  );
+  const progress = modelsDone > 0 ? `${modelsDone} of ${modelCount} models` : 'Not ticked';
+  return frozenAt === null ? [progress] : [progress, `Recorded ${formatDate(frozenAt)}`];
 }
 
 /** The frozen and typed steps. A step that still follows the scheme has not been painted. */

@@ -4,8 +4,6 @@ import { formatDate } from '../../domain/time';
 import { type Html, type HtmlContent, html } from './html';
 import { STYLES } from './styles';
 
-const GRID_COLUMN_COUNT = 3;
-
 function renderFontFace({ family, weight, woff2Base64 }: (typeof fonts)[number]): Html {
   return html`<style>
     @font-face {
@@ -76,12 +74,15 @@ export function renderSection(title: string, rows: readonly Html[], detail = '')
 }
 
 /** Lays `cells` out from left to right, in rows that a page break cannot split. */
-export function renderGridRows(cells: readonly Html[]): Html[] {
-  return Array.from({ length: Math.ceil(cells.length / GRID_COLUMN_COUNT) }, (_, rowIndex) => {
+export function renderGridRows(
+  cells: readonly Html[],
+  { columnCount }: { columnCount: number },
+): Html[] {
+  return Array.from({ length: Math.ceil(cells.length / columnCount) }, (_, rowIndex) => {
     const rowCells = Array.from(
-      { length: GRID_COLUMN_COUNT },
+      { length: columnCount },
       (_, columnIndex) =>
-        html`<div class="fill">${cells[rowIndex * GRID_COLUMN_COUNT + columnIndex] ?? null}</div>`,
+        html`<div class="fill">${cells[rowIndex * columnCount + columnIndex] ?? null}</div>`,
     );
     return html`<div class="unbreakable"><div class="columns grid-row">${rowCells}</div></div>`;
   });

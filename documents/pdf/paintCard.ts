@@ -29,7 +29,7 @@ export interface RenderOptions {
 
 function renderSupplies(recipes: readonly Recipe[]): HtmlContent {
   const paints = listMixBottles(recipes).map(bottle => renderPaintSummary(bottle));
-  const rows = renderGridRows(paints);
+  const rows = renderGridRows(paints, { columnCount: 2 });
   const labels = recipes.flatMap(({ additives }) =>
     additives.flatMap(({ bottle, label }) => (bottle ? [] : [label])),
   );

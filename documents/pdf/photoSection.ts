@@ -56,7 +56,7 @@ export function renderPhotoSection(
   const missingPhotos = sortedPhotos.filter(({ id }) => missingIds.has(id));
   const excessPhotos = sortedPhotos.filter(({ id }) => !dataUris.has(id) && !missingIds.has(id));
   return renderSection('Photos', [
-    ...renderGridRows(figures),
+    ...renderGridRows(figures, { columnCount: 3 }),
     ...renderOmissions(excessPhotos, 'to keep this PDF small'),
     ...renderOmissions(missingPhotos, 'because no file was found'),
   ]);

@@ -24,6 +24,17 @@ function renderNextAction({ text }: NextAction): Html {
     <p>${text}</p>`;
 }
 
+function renderProjectNextAction({ nextAction, miniatures }: ProjectBrief): HtmlContent {
+  if (nextAction === null) {
+    return null;
+  }
+  const source = miniatures.find(detail => detail.nextAction?.sourceId === nextAction.sourceId);
+  return html`<div class="next-action unbreakable">
+    ${renderNextAction(nextAction)}
+    <p class="detail">${source?.miniature.name ?? ''}</p>
+  </div>`;
+}
+
 function renderMiniature({
   miniature,
   scheme,
@@ -33,7 +44,7 @@ function renderMiniature({
 }: MiniatureDetail): Html {
   const { stepCount, doneStepCount } = progress;
   const divergedCount = steps.filter(hasDivergedRecipe).length;
-  const divergence = `${formatCount(divergedCount, 'step')} recorded with a recipe that is not in this brief. See the as-painted card.`;
+  const divergence = `${formatCount(divergedCount, 'step')} used an earlier recipe, which is on the as-painted card.`;
   return html`<div class="row unbreakable">
     <div class="columns">
       <div class="fill">
@@ -58,24 +69,24 @@ function renderShortages(shortages: readonly PaintShortage[]): HtmlContent {
   const cells = shortages.map(({ paint, statusLabel }) => renderPaintSummary(paint, statusLabel));
   return renderSection(
     'Low or missing paints',
-    cells.length > 0 ? renderGridRows(cells) : [html`<p class="detail grid-row">None.</p>`],
+    cells.length > 0
+      ? renderGridRows(cells, { columnCount: 2 })
+      : [html`<p class="detail grid-row">None.</p>`],
   );
 }
 
 function renderHandbookProgress(ticks: readonly ChecklistTick[]): HtmlContent {
   const cells = HANDBOOK_STAGES.map(stage => {
     const progress = getCheckProgress(listStageArticles(stage), ticks);
-    return html`<p>
-        <b>${formatEnumLabel(stage)}</b>
-        <span class="detail">${formatCheckProgress(progress)}</span>
-      </p>
+    return html`<h3>${formatEnumLabel(stage)}</h3>
+      <p class="detail">${formatCheckProgress(progress)}</p>
       ${renderProgressBar(progress.doneCheckCount, progress.checkCount)}`;
   });
-  return renderSection('Handbook progress', renderGridRows(cells));
+  return renderSection('Handbook progress', renderGridRows(cells, { columnCount: cells.length }));
 }
 
 export function renderBriefDocument(brief: ProjectBrief, options: RenderOptions): string {
-  const { project, progress, nextAction } = brief;
+  const { project, progress } = brief;
   const header = {
     label: 'Project brief',
     title: project.name,
@@ -83,11 +94,7 @@ export function renderBriefDocument(brief: ProjectBrief, options: RenderOptions)
     exportedAt: options.exportedAt,
   };
   const overview = [
-    renderHeader(header, [
-      renderNotes(project.notes),
-      nextAction &&
-        html`<div class="next-action unbreakable">${renderNextAction(nextAction)}</div>`,
-    ]),
+    renderHeader(header, [renderNotes(project.notes), renderProjectNextAction(brief)]),
     renderSection('Miniatures and units', brief.miniatures.map(renderMiniature)),
     renderShortages(brief.shortages),
     renderHandbookProgress(brief.ticks),

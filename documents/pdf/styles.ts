@@ -8,6 +8,7 @@ export const STYLES = html`<style>
     --muted: #6b6058;
     --control: #8c8178;
     --rule: #e6dfd5;
+    --well: #f0ebe3;
     --accent: #a6461d;
     --accent-tint: #fbece3;
   }
@@ -135,8 +136,13 @@ export const STYLES = html`<style>
     stroke-width: 14;
   }
 
-  .paint .tick-box,
-  .paint .swatch-small,
+  .paint {
+    align-items: center;
+  }
+  .paint b {
+    margin-right: 2pt;
+  }
+
   .step .tick-box {
     margin-top: 1pt;
   }
@@ -152,7 +158,7 @@ export const STYLES = html`<style>
     flex: 0 0 23%;
   }
   .step-estimate {
-    flex: 0 0 15%;
+    flex: 0 0 18%;
     text-align: right;
   }
   .step .notes {
@@ -191,7 +197,7 @@ export const STYLES = html`<style>
   }
 
   figure img {
-    border: 0.75pt solid var(--rule);
+    background: var(--well);
     border-radius: 7pt;
     display: block;
     height: 140pt;
