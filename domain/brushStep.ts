@@ -32,9 +32,7 @@ export const brushStepSchema = z.object({
   frozenAt: z.nullable(timestampSchema),
 });
 
-export const typedStepFieldsSchema = z.object({
-  text: createRequiredTextSchema(MAX_LINE_LENGTH, 'Describe the step.'),
-});
+export const stepTextSchema = createRequiredTextSchema(MAX_LINE_LENGTH, 'Describe the step.');
 
 export type BrushStep = z.output<typeof brushStepSchema>;
 
@@ -66,6 +64,10 @@ export function createBrushStep(
 
 export function isLinkedStep(step: BrushStep): boolean {
   return step.layerId !== null && step.frozenRecipe === null;
+}
+
+export function isFrozenStep(step: BrushStep): boolean {
+  return step.frozenRecipe !== null;
 }
 
 export function isTypedStep(step: BrushStep): boolean {

@@ -22,6 +22,7 @@ export type MiniatureKind = (typeof MINIATURE_KINDS)[number];
 export type MiniatureStatus = (typeof MINIATURE_STATUSES)[number];
 
 export const MAX_MODEL_COUNT = 999;
+const DEFAULT_UNIT_MODEL_COUNT = 5;
 
 export const miniatureFieldsSchema = z.object({
   projectId: idSchema,
@@ -54,4 +55,13 @@ export function formatMiniatureKind({
   modelCount,
 }: Pick<Miniature, 'kind' | 'modelCount'>): string {
   return joinDetails(formatEnumLabel(kind), formatCount(modelCount, 'model'));
+}
+
+export function hasStepsToPaint(status: MiniatureStatus, progress: MiniatureProgress): boolean {
+  return status !== 'done' && progress.doneStepCount < progress.stepCount;
+}
+
+export function createMiniatureFields(projectId: string, kind: MiniatureKind): MiniatureFields {
+  const modelCount = kind === 'unit' ? DEFAULT_UNIT_MODEL_COUNT : 1;
+  return { projectId, name: '', kind, modelCount, status: 'unprimed', nextAction: null };
 }

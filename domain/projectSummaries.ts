@@ -23,6 +23,7 @@ export interface ProjectSummary extends Pick<Project, 'id' | 'name' | 'status'> 
   paintHexes: string[];
 }
 
-export function hasStepsToPaint(status: Miniature['status'], progress: MiniatureProgress): boolean {
-  return status !== 'done' && progress.doneStepCount < progress.stepCount;
+/** The name of the miniature that the project's next action comes from, if it comes from one. */
+export function getNextActionOwnerName(project: ProjectSummary): string | undefined {
+  return project.nextAction?.source === 'project' ? undefined : project.activeMiniature?.name;
 }

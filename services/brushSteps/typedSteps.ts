@@ -3,7 +3,7 @@ import {
   createBrushStep,
   createStepDetail,
   isTypedStep,
-  typedStepFieldsSchema,
+  stepTextSchema,
 } from '../../domain/brushStep';
 import { assignPositions } from '../../domain/collections';
 import { UserFacingError } from '../../domain/errors';
@@ -17,13 +17,13 @@ export function addTypedStep(
   { miniatureId, text }: { miniatureId: string; text: string },
 ): Promise<void> {
   return repository.runTransaction(async store => {
-    const fields = parseInput(typedStepFieldsSchema, { text });
+    const validText = parseInput(stepTextSchema, text);
     await editMiniature(store, miniatureId, ({ miniature, steps }) => {
       if (miniature.status === 'done') {
         throw new UserFacingError('This is marked done. Change its status to add steps.');
       }
       const step = createBrushStep({
-        ...fields,
+        text: validText,
         miniatureId,
         layerId: null,
         position: steps.length,
@@ -60,8 +60,8 @@ export function updateTypedStep(
   { stepId, text }: { stepId: string; text: string },
 ): Promise<void> {
   return editTypedStep(context, stepId, (otherSteps, step) => {
-    const fields = parseInput(typedStepFieldsSchema, { text });
-    return insertStep(otherSteps, step.position, { ...step, ...fields });
+    const validText = parseInput(stepTextSchema, text);
+    return insertStep(otherSteps, step.position, { ...step, text: validText });
   });
 }
 

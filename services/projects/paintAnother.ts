@@ -1,5 +1,5 @@
 import { type Bottle, createBottleFields, getPaintKey } from '../../domain/bottle';
-import { isTypedStep } from '../../domain/brushStep';
+import { isFrozenStep, isTypedStep } from '../../domain/brushStep';
 import { getIds, getRequired, indexById } from '../../domain/collections';
 import { UserFacingError } from '../../domain/errors';
 import type { Miniature, MiniatureFields } from '../../domain/miniature';
@@ -59,7 +59,7 @@ async function insertFromRecord(
   );
   const layerIdQueue = getIds(await store.layers.findMany({ schemeId: scheme.id }));
   const initialSteps = steps
-    .filter(step => isTypedStep(step) || step.frozenRecipe !== null)
+    .filter(step => isTypedStep(step) || isFrozenStep(step))
     .map(step => ({ ...step, layerId: isTypedStep(step) ? null : (layerIdQueue.shift() ?? null) }));
   return insertMiniature(store, fields, scheme.id, initialSteps);
 }

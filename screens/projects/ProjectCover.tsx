@@ -1,0 +1,15 @@
+import SwatchBand from '../../components/SwatchBand';
+import type { ProjectSummary } from '../../domain/projectSummaries';
+import PhotoImage from '../photos/PhotoImage';
+
+interface Props {
+  project: ProjectSummary;
+}
+
+/** The band shows the bottles' own swatches. It is not an estimate, so it has no caveat. */
+export default function ProjectCover({ project: { coverPhoto, paintHexes } }: Props) {
+  if (coverPhoto) {
+    return <PhotoImage photo={coverPhoto} className="h-40 w-full" />;
+  }
+  return paintHexes.length > 0 ? <SwatchBand size="cover" hexes={paintHexes} /> : null;
+}
