@@ -3,7 +3,7 @@ import App from '../App';
 import { page } from './page';
 import { createBrowserPlatform } from './platform/browserPlatform';
 import { SAMPLE_DATA_QUERY } from './previewApi';
-import { seedDatabase } from './seedDatabase';
+import { loadSampleData } from './sampleData/loadSampleData';
 
 async function startPreview() {
   const platform = await createBrowserPlatform({
@@ -20,13 +20,12 @@ async function startPreview() {
   if (location.search === SAMPLE_DATA_QUERY) {
     history.replaceState(null, '', location.pathname);
     showStatus('Loading sample data…');
-    await seedDatabase(platform);
+    await loadSampleData(platform);
   }
 
   window.ferrulePreview = {
     platform,
     setPhotoAccessDenied,
-    loadSampleData: reloadWithSampleData,
     isKeepAwakeEnabled: () => !page.keepAwakeIndicator.hidden,
   };
   page.sampleDataButton.addEventListener('click', reloadWithSampleData);
@@ -38,7 +37,9 @@ function setPhotoAccessDenied(isDenied: boolean) {
 }
 
 function reloadWithSampleData() {
-  location.replace(SAMPLE_DATA_QUERY);
+  if (confirm('Replace everything in this preview with sample data?')) {
+    location.replace(SAMPLE_DATA_QUERY);
+  }
 }
 
 function showStatus(message: string) {

@@ -8,8 +8,6 @@ export interface PreviewApi {
   /** The stand-ins that the app is running on. */
   platform: Platform;
   setPhotoAccessDenied(isDenied: boolean): void;
-  /** Reloads the page. */
-  loadSampleData(): void;
   isKeepAwakeEnabled(): boolean;
 }
 
