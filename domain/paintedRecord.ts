@@ -10,8 +10,8 @@ export interface PaintedRecord {
   steps: StepDetail[];
   /** Frozen steps that today's scheme has changed or dropped. */
   divergedStepCount: number;
-  /** Layers of today's scheme for which the miniature has no step. */
-  addedLayers: LayerRecipe[];
+  /** Layers of today's scheme that were added since, or have not been started. */
+  unrecordedLayers: LayerRecipe[];
   /** Today's scheme has the recorded layers in another order. */
   isReordered: boolean;
 }
@@ -22,12 +22,12 @@ export function isRecordedStep(step: BrushStep): boolean {
 
 export function createPaintedRecord(detail: MiniatureDetail): PaintedRecord {
   const steps = detail.steps.filter(isRecordedStep);
-  const layerIds = new Set(detail.steps.map(step => step.layerId));
+  const layerIds = new Set(steps.map(step => step.layerId));
   const positions = steps.flatMap(step => step.currentLayer?.position ?? []);
   return {
     steps,
     divergedStepCount: steps.filter(hasDivergedRecipe).length,
-    addedLayers: detail.layers.filter(layer => !layerIds.has(layer.id)),
+    unrecordedLayers: detail.layers.filter(layer => !layerIds.has(layer.id)),
     isReordered: positions.some((position, index) => position < (positions[index - 1] ?? 0)),
   };
 }

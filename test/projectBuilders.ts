@@ -2,6 +2,8 @@ import { getStepTitle } from '../domain/brushStep';
 import { setStepProgress } from '../services/brushSteps/stepProgress';
 import { createMiniature, findMiniatureDetail } from '../services/projects/miniatures';
 import { createProject } from '../services/projects/projects';
+import { saveLayer } from '../services/schemes/layers';
+import { addBottle, addScheme, buildRecipe } from './builders';
 
 export function addProject(context, fields = {}) {
   return createProject(context, {
@@ -48,4 +50,31 @@ export function tickStep(context, miniature, stepIndex) {
 
 export function untickStep(context, miniature, stepIndex) {
   return countModels(context, miniature, stepIndex, 0);
+}
+
+/** A unit of 10 models whose scheme has the layers Base (red), Shade (black) and Edge (both). */
+export async function addUnitWithScheme(context) {
+  const red = await addBottle(context, { name: 'Red', swatchHex: '#9A2020' });
+  const black = await addBottle(context, { name: 'Black', swatchHex: '#202020' });
+  const { scheme, layers } = await addScheme(context, [
+    buildRecipe([[red, 1]], { title: 'Base' }),
+    buildRecipe([[black, 1]], { title: 'Shade' }),
+    buildRecipe(
+      [
+        [red, 2],
+        [black, 1],
+      ],
+      { title: 'Edge', targetDrops: 30, lossPercent: 10 },
+    ),
+  ]);
+  const unit = await addMiniature(context, { schemeId: scheme.id, modelCount: 10 });
+  return { red, black, scheme, layers, unit };
+}
+
+export function editLayer(context, layer, changes) {
+  return saveLayer(context, {
+    schemeId: layer.schemeId,
+    layerId: layer.id,
+    recipe: { ...layer, ...changes },
+  });
 }

@@ -13,18 +13,19 @@ export default function SchemeComparison({ record, scheme }: Props) {
   if (scheme === null) {
     return <Notice tone="neutral" message="There is no scheme to compare this record with." />;
   }
-  const { divergedStepCount, addedLayers, isReordered } = record;
-  const differences = [
-    divergedStepCount > 0 && `${formatCount(divergedStepCount, 'step')} changed or removed.`,
-    isReordered && 'The order has changed.',
-    addedLayers.length > 0 && `Added since: ${addedLayers.map(getLayerTitle).join(', ')}.`,
-  ].filter(Boolean);
-  return differences.length > 0 ? (
+  const { divergedStepCount, unrecordedLayers, isReordered } = record;
+  const sentences = [
+    divergedStepCount > 0
+      ? `Today’s “${scheme.name}” differs in ${formatCount(divergedStepCount, 'step')}.`
+      : `These recipes are unchanged in today’s “${scheme.name}”.`,
+    isReordered && 'Its layers are in a different order.',
+    unrecordedLayers.length > 0 &&
+      `Not in this record: ${unrecordedLayers.map(getLayerTitle).join(', ')}.`,
+  ];
+  return (
     <Notice
-      tone="caution"
-      message={`Today’s “${scheme.name}” differs from this record. ${differences.join(' ')}`}
+      tone={divergedStepCount > 0 || isReordered ? 'caution' : 'neutral'}
+      message={sentences.filter(Boolean).join(' ')}
     />
-  ) : (
-    <Notice tone="good" message={`These steps are unchanged in today’s “${scheme.name}”.`} />
   );
 }
