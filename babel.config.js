@@ -15,6 +15,7 @@ module.exports = {
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
   // zod uses `export * as`, which React Native's preset does not transform.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   overrides: [
     {
       test: filename => filename?.endsWith('file-migration-provider.js') ?? false,

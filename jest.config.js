@@ -34,7 +34,10 @@ module.exports = {
           {
             configFile: false,
             presets: ['module:@react-native/babel-preset'],
-            plugins: ['@babel/plugin-transform-export-namespace-from'],
+            plugins: [
+              '@babel/plugin-transform-export-namespace-from',
+              '@babel/plugin-transform-dynamic-import',
+            ],
           },
         ],
       },
