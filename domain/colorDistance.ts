@@ -33,9 +33,8 @@ export function getColorDistance(hexA: string, hexB: string): number {
   return createDistanceFunction(hexA)(toRgb(hexB));
 }
 
-export interface Ranked<Item> {
+interface Ranked<Item> {
   item: Item;
-  hex: string;
   distance: number;
 }
 
@@ -60,7 +59,7 @@ export function findNearestByColor<Item>(
     }
     const distance = getCiede2000(targetLab, lab);
     if (distance < maxDistance) {
-      nearest.push({ item, hex, distance });
+      nearest.push({ item, distance });
       nearest.sort((first, second) => first.distance - second.distance).splice(count);
     }
   }

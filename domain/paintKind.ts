@@ -3,10 +3,18 @@ import { derivePaintTraits } from './catalog/paintTraits';
 
 /** What a product is used for. Only a `color` is mixed by parts. */
 export type PaintKind =
-  'color' | 'primer' | 'spray' | 'technical' | 'medium' | 'varnish' | 'cleaner';
+  'color' | 'primer' | 'spray' | 'technical' | 'medium' | 'effectMedium' | 'varnish' | 'solvent';
 
-const MEDIUM_NAME = /\b(medium|thinner|retarder|reducer|improver|additive|flat base)\b/i;
-const CLEANER_NAME = /\bcleaner\b/i;
+/** The first pattern found in the name decides. Varnishes have trade names, so they are the rest. */
+const COLORLESS_KINDS: readonly { kind: PaintKind; namePattern: RegExp }[] = [
+  { kind: 'solvent', namePattern: /\b(cleaner|odou?rless|(enamel|lacquer) thinner)\b/i },
+  { kind: 'effectMedium', namePattern: /\b(crackle|metal|metallic|pearl|textile) medium\b/i },
+  {
+    kind: 'medium',
+    namePattern: /\b(medium|thinner|retarder|reducer|improver|additive|flat base)\b/i,
+  },
+];
+
 const SPRAY_RANGE = /\bsprays?\b/i;
 
 /** A medium, varnish or cleaner. Any swatch that it has says nothing about it. */
@@ -18,10 +26,9 @@ export function isColorless(paint: Paint): boolean {
 
 export function getPaintKind(paint: Paint): PaintKind {
   if (isColorless(paint)) {
-    if (MEDIUM_NAME.test(paint.name)) {
-      return 'medium';
-    }
-    return CLEANER_NAME.test(paint.name) ? 'cleaner' : 'varnish';
+    return (
+      COLORLESS_KINDS.find(({ namePattern }) => namePattern.test(paint.name))?.kind ?? 'varnish'
+    );
   }
   if (paint.paintType === 'primer' || paint.paintType === 'technical') {
     return paint.paintType;
@@ -50,8 +57,9 @@ export function describeComparablePaints(original: Paint): string {
     spray: `${coverage} sprays`,
     technical: 'technical paints',
     medium: 'mediums and thinners',
+    effectMedium: 'effect mediums',
     varnish: 'varnishes',
-    cleaner: 'cleaners',
+    solvent: 'cleaners and solvents',
   };
   return labelsByKind[getPaintKind(original)];
 }

@@ -9,8 +9,7 @@ import { filterComparablePaints, getPaintKind, isColorless } from './paintKind';
 import type { MixIngredient } from './recipe';
 import { splitWords } from './search/searchTerms';
 
-const MAX_STOCK_SUBSTITUTE_COUNT = 5;
-const MAX_CATALOG_SUBSTITUTE_COUNT = 8;
+const SUBSTITUTE_COUNT = 5;
 
 /** Less than one shared word of a name, so that the finish only breaks ties. */
 const SAME_FINISH_SCORE = 0.5;
@@ -69,10 +68,13 @@ export function findStockSubstitutes(
 ): Substitute<Bottle>[] {
   const stock = bottles.filter(bottle => isInStock(bottle) && bottle.id !== original.id);
   const candidates = filterComparablePaints(original, stock);
-  return rankSubstitutes(original, candidates, MAX_STOCK_SUBSTITUTE_COUNT);
+  return rankSubstitutes(original, candidates, SUBSTITUTE_COUNT);
 }
 
-/** The nearest comparable paint to buy from each other brand, since a store carries only some. */
+/**
+ * The nearest comparable paint to buy from each other brand, nearest first. A store carries only
+ * some brands, so the list continues past SUBSTITUTE_COUNT until the colors are out of reach.
+ */
 export function findCatalogSubstitutes(
   original: Paint,
   catalog: readonly CatalogPaint[],
@@ -90,7 +92,10 @@ export function findCatalogSubstitutes(
   const nearestOfEachBrand = [...paintsByBrand.values()]
     .flatMap(paints => rankSubstitutes(original, paints, 1))
     .map(({ paint }) => paint);
-  return rankSubstitutes(original, nearestOfEachBrand, MAX_CATALOG_SUBSTITUTE_COUNT);
+  return rankSubstitutes(original, nearestOfEachBrand, nearestOfEachBrand.length).filter(
+    ({ distance }, index) =>
+      index < SUBSTITUTE_COUNT || distance === null || isWithinReach(distance),
+  );
 }
 
 function isMixable(bottle: Bottle): bottle is Bottle & { swatchHex: string } {
