@@ -48,3 +48,18 @@ export function groupByBrand<Item extends Pick<Bottle, 'brand'>>(
 export function filterByStatus(bottles: Bottle[], status: StatusFilter): Bottle[] {
   return status === 'all' ? bottles : bottles.filter(bottle => bottle.status === status);
 }
+
+/** Brand keys are lowercase, so this one cannot collide with them. */
+export const ALL_BRANDS_KEY = 'ALL';
+
+/** "All brands", then each brand with its bottles. */
+export function listBrandFilters(bottles: Bottle[]): [Section<Bottle>, ...Section<Bottle>[]] {
+  return [{ key: ALL_BRANDS_KEY, title: 'All brands', items: bottles }, ...groupByBrand(bottles)];
+}
+
+export function filterByBrand(bottles: Bottle[], brandKey: string): Bottle[] {
+  if (brandKey === ALL_BRANDS_KEY) {
+    return bottles;
+  }
+  return groupByBrand(bottles).find(({ key }) => key === brandKey)?.items ?? [];
+}

@@ -1,18 +1,13 @@
 import type { Paint } from '../bottle';
-import { groupBy, uniqueBy } from '../collections';
+import { uniqueBy } from '../collections';
 import { foldText } from '../text';
 import { CATALOG_BRANDS, normalizeBrandName } from './brands';
+import { listCatalogRanges } from './catalogFilter';
 
 type BrandRange = Pick<Paint, 'brand' | 'range'>;
 
 function removeRepeats(values: string[]): string[] {
   return uniqueBy(values.filter(Boolean), foldText);
-}
-
-/** The brand's ranges in alphabetical order. */
-export function listCatalogRanges(catalog: readonly BrandRange[], brand: string): string[] {
-  const brandPaints = catalog.filter(paint => paint.brand === brand);
-  return [...groupBy(brandPaints, paint => paint.range).keys()].sort();
 }
 
 /** The painter's own brands, then the catalog's. */

@@ -1,11 +1,12 @@
-import Screen from '../../components/Screen';
-import TopBar from '../../components/TopBar';
 import type { ScreenProps } from '../../navigation/types';
+import ExistingBottleLoader from './editor/ExistingBottleLoader';
+import NewBottleEditor from './editor/NewBottleEditor';
 
-export default function BottleEditorScreen({ navigation }: ScreenProps<'BottleEditor'>) {
-  return (
-    <Screen>
-      <TopBar onBack={navigation.goBack} />
-    </Screen>
+export default function BottleEditorScreen({ route }: ScreenProps<'BottleEditor'>) {
+  const { bottleId, initialName = '' } = route.params;
+  return bottleId === undefined ? (
+    <NewBottleEditor initialName={initialName} />
+  ) : (
+    <ExistingBottleLoader bottleId={bottleId} />
   );
 }

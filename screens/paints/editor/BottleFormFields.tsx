@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import FormChoicePills from '../../../components/FormChoicePills';
 import FormTextField from '../../../components/FormTextField';
 import { FINISHES, PAINT_TYPES } from '../../../domain/bottle';
@@ -9,16 +10,19 @@ import type { BottleForm } from './useBottleForm';
 interface Props {
   form: BottleForm;
   isNew: boolean;
+  /** Shown below the swatch. */
+  swatchAction?: ReactNode;
 }
 
 /** An existing bottle is most often opened to change its stock, so there that comes first. */
-export default function BottleFormFields({ form, isNew }: Props) {
+export default function BottleFormFields({ form, isNew, swatchAction }: Props) {
   const { control } = form;
   return (
     <>
       {!isNew && <StockFields form={form} />}
       <LabelFields form={form} isNew={isNew} />
       <SwatchField form={form} />
+      {swatchAction}
       <FormChoicePills control={control} name="paintType" label="Type" options={PAINT_TYPES} />
       <FormChoicePills control={control} name="finish" label="Finish" options={FINISHES} />
       {isNew && <StockFields form={form} />}

@@ -18,15 +18,16 @@ const NEW_BOTTLE_FIELDS: BottleFields = {
   notes: '',
 };
 
+export function createFormValues(initialFields: Partial<BottleFields>) {
+  const fields = { ...NEW_BOTTLE_FIELDS, ...initialFields };
+  // The stepper edits text, so a numeric default would never compare as unchanged again.
+  return { ...fields, quantity: String(fields.quantity) };
+}
+
 export function useBottleForm(bottleId: string, initialFields: Partial<BottleFields>) {
   const { data: inventory } = useInventoryLookupQuery();
   const schema = useMemo(() => createBottleFormSchema(bottleId, inventory), [bottleId, inventory]);
-  const fields = { ...NEW_BOTTLE_FIELDS, ...initialFields };
-  return useForm({
-    resolver: zodResolver(schema),
-    // The stepper edits text, so a numeric default would never compare as unchanged again.
-    defaultValues: { ...fields, quantity: String(fields.quantity) },
-  });
+  return useForm({ resolver: zodResolver(schema), defaultValues: createFormValues(initialFields) });
 }
 
 export type BottleForm = ReturnType<typeof useBottleForm>;

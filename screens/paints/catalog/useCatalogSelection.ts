@@ -1,0 +1,19 @@
+import { useCallback, useState } from 'react';
+import type { CatalogPaint } from '../../../domain/catalog/catalog';
+
+/** The ticked paints, in the order in which they were ticked. */
+export function useCatalogSelection() {
+  const [selection, setSelection] = useState<ReadonlySet<CatalogPaint>>(new Set());
+
+  const setPaintsSelected = useCallback((paints: readonly CatalogPaint[], isSelected: boolean) => {
+    setSelection(previous => {
+      const next = new Set(previous);
+      paints.forEach(paint => (isSelected ? next.add(paint) : next.delete(paint)));
+      return next;
+    });
+  }, []);
+
+  return { selection, setPaintsSelected };
+}
+
+export type CatalogSelection = ReturnType<typeof useCatalogSelection>;
