@@ -6,7 +6,7 @@ function toCssVariables(colors) {
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['./App.tsx', './{components,contexts,navigation,screens}/**/*.{ts,tsx}'],
+  content: ['./App.tsx', './{components,contexts,navigation,screens,theme}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   theme: {
     extend: {

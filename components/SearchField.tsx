@@ -1,6 +1,7 @@
+import clsx from 'clsx';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { Ref } from 'react';
+import { type Ref, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useColors } from '../theme/colors';
 import Icon from './Icon';
@@ -18,8 +19,14 @@ interface Props {
 
 export default function SearchField({ label, query, onChangeQuery, autoFocus, ref }: Props) {
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View className="flex-row items-center gap-2 rounded-medium border border-control bg-card pl-3.5">
+    <View
+      className={clsx(
+        'flex-row items-center gap-2 rounded-medium border bg-card pl-3.5',
+        isFocused ? 'border-accent' : 'border-control',
+      )}
+    >
       <Icon source={Search} color="muted" size={18} />
       <TextInput
         ref={ref}
@@ -29,6 +36,8 @@ export default function SearchField({ label, query, onChangeQuery, autoFocus, re
         placeholderTextColor={colors.muted}
         value={query}
         onChangeText={onChangeQuery}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         maxLength={MAX_QUERY_LENGTH}
         autoFocus={autoFocus}
         autoCapitalize="none"

@@ -29,7 +29,7 @@ export default function TextField({ label, error, suggestions, className, ...inp
         className={clsx(
           'rounded-medium border bg-card px-3.5 py-3 font-ui text-[15px] text-strong',
           inputProps.multiline ? 'min-h-24' : 'min-h-12',
-          error ? 'border-danger' : 'border-control',
+          error ? 'border-danger focus:border-danger' : 'border-control focus:border-accent',
         )}
         {...inputProps}
       />

@@ -91,3 +91,9 @@ body {
     display: grid;
   }
 }
+
+/* Phones draw no focus ring around a field. The app shows focus on the field's border. */
+input:not([type='checkbox']),
+textarea {
+  outline: none;
+}

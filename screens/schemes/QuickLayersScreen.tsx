@@ -56,7 +56,7 @@ export default function QuickLayersScreen({ navigation, route }: ScreenProps<'Qu
       <View className="gap-2 px-gutter pb-2">
         <TextField
           label="Area for the next paints"
-          placeholder="Armor"
+          placeholder="e.g. armor"
           selectTextOnFocus
           value={area}
           onChangeText={setArea}

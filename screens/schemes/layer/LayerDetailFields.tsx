@@ -17,14 +17,14 @@ export default memo(function LayerDetailFields({ control }: Props) {
         control={control}
         name="area"
         label="Area"
-        placeholder="Cloak"
+        placeholder="e.g. cloak"
         suggestions={suggestions?.areas}
       />
       <FormTextField
         control={control}
         name="brush"
         label="Brush"
-        placeholder="Size 1 round"
+        placeholder="e.g. size 1 round"
         suggestions={suggestions?.brushes}
       />
       <FormStepperField control={control} name="coats" label="Coats" min={1} max={MAX_COATS} />
@@ -33,14 +33,14 @@ export default memo(function LayerDetailFields({ control }: Props) {
         control={control}
         name="technique"
         label="Technique note"
-        placeholder="Upper folds only"
+        placeholder="e.g. upper folds only"
         multiline
       />
       <FormTextField
         control={control}
         name="dilution"
         label="Dilution note"
-        placeholder="Like skim milk"
+        placeholder="e.g. like skim milk"
       />
     </>
   );

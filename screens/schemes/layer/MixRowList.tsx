@@ -7,7 +7,7 @@ import type { Bottle } from '../../../domain/bottle';
 import { substituteBottle } from '../../../domain/mixEdits';
 import type { MixIngredient } from '../../../domain/recipe';
 import { useReplaceBottleInLayers } from '../../../hooks/useBottles';
-import RanOutSheet from '../../mixes/RanOutSheet';
+import RanOutSheet, { type ReplacementScope } from '../../mixes/RanOutSheet';
 import StockWarningChips from '../StockWarningChips';
 import MixRowEditor from './MixRowEditor';
 import type { MixEditor } from './useMixEditor';
@@ -36,7 +36,7 @@ export default function MixRowList({
   function replaceBottle(
     bottleId: string,
     substitutes: MixIngredient<Bottle>[],
-    scope: 'layer' | 'scheme',
+    scope: ReplacementScope,
   ) {
     const replaceInDraft = () => {
       actions.editMix(current => substituteBottle(current, bottleId, substitutes));
