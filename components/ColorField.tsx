@@ -1,6 +1,6 @@
 import Pipette from 'lucide-react-native/icons/pipette';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type Ref, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 import type { Coverage } from '../domain/bottle';
 import { describeSwatch } from '../domain/colorName';
@@ -26,6 +26,7 @@ interface Props {
   onChangeText: (text: string) => void;
   coverage?: Coverage;
   error?: string;
+  ref?: Ref<TextInput>;
 }
 
 /** A color that is typed as hex or chosen with a picker. */
@@ -35,6 +36,7 @@ export default function ColorField({
   onChangeText,
   coverage = 'opaque',
   error,
+  ref,
 }: Props) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const hex = parseHex(text);
@@ -42,6 +44,7 @@ export default function ColorField({
     <View className="gap-1.5">
       <View className="flex-row items-end gap-2">
         <TextField
+          ref={ref}
           label={label}
           value={text}
           onChangeText={onChangeText}

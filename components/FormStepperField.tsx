@@ -23,10 +23,13 @@ export default function FormStepperField<Values extends FieldValues, Output>({
   max,
   onChangeText,
 }: Props<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
 
   function changeText(text: string) {
-    field.onChange(text);
+    onChange(text);
     onChangeText?.(text);
   }
 
@@ -37,10 +40,11 @@ export default function FormStepperField<Values extends FieldValues, Output>({
           {label}
         </Typography>
         <StepperInput
+          ref={ref}
           label={label}
           min={min}
           max={max}
-          text={String(field.value)}
+          text={String(value)}
           onChangeText={changeText}
         />
       </View>

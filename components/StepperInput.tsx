@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import type { ComponentProps, Ref } from 'react';
 import { TextInput, useWindowDimensions } from 'react-native';
 import { parseDecimal } from '../domain/numbers';
 import { useColors } from '../theme/colors';
@@ -12,6 +12,7 @@ interface Props extends Pick<ComponentProps<typeof Stepper>, 'label' | 'min' | '
   text: string;
   onChangeText: (text: string) => void;
   inputMode?: 'numeric' | 'decimal';
+  ref?: Ref<TextInput>;
 }
 
 /** A stepper whose number can also be typed. */
@@ -20,6 +21,7 @@ export default function StepperInput({
   text,
   onChangeText,
   inputMode = 'numeric',
+  ref,
   ...stepperProps
 }: Props) {
   const colors = useColors();
@@ -32,6 +34,7 @@ export default function StepperInput({
       onChange={value => onChangeText(String(value))}
     >
       <TextInput
+        ref={ref}
         aria-label={label}
         value={text}
         onChangeText={onChangeText}

@@ -23,7 +23,7 @@ export type QueryScope = keyof typeof TABLES_BY_SCOPE;
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: Infinity },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

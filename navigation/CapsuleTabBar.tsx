@@ -24,7 +24,7 @@ export default function CapsuleTabBar({ state, descriptors, navigation }: Bottom
 
   return (
     <View
-      className="absolute inset-x-gutter rounded-full border border-rule bg-card p-1.5"
+      className="absolute inset-x-3 rounded-full border border-rule bg-card p-1"
       style={[elevation.high, { bottom }]}
     >
       <View role="tablist" className="flex-row">

@@ -2,19 +2,13 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
-import ColorField from '../../../components/ColorField';
 import EstimateCaveat from '../../../components/EstimateCaveat';
 import { useServiceContext } from '../../../contexts/ServicesContext';
-import { getColorDistance } from '../../../domain/colorDistance';
+import { findNearestByColor } from '../../../domain/colorDistance';
 import { parseHex } from '../../../domain/hex';
 import type { TestStripStep } from '../../../domain/mixing';
-import { getInputError, hexSchema } from '../../../domain/validation';
+import TargetColorField from '../../mixes/TargetColorField';
 import StripStepRow from './StripStepRow';
-
-function findNearestIndex(steps: readonly TestStripStep[], targetHex: string): number {
-  const distances = steps.map(step => getColorDistance(step.hex, targetHex));
-  return distances.indexOf(Math.min(...distances));
-}
 
 interface Props {
   steps: TestStripStep[];
@@ -25,7 +19,7 @@ export default function StripSteps({ steps, onChoose }: Props) {
   const { Gradient } = useServiceContext().platform;
   const [targetText, setTargetText] = useState<string | null>(null);
   const targetHex = parseHex(targetText ?? '');
-  const nearestIndex = targetHex === null ? -1 : findNearestIndex(steps, targetHex);
+  const [nearest] = targetHex ? findNearestByColor(targetHex, steps, step => step.hex, 1) : [];
   return (
     <View className="gap-2">
       <View className="h-8 overflow-hidden rounded-full border border-swatch">
@@ -41,12 +35,7 @@ export default function StripSteps({ steps, onChoose }: Props) {
           className="-mx-2 -my-1 self-start"
         />
       ) : (
-        <ColorField
-          label="Target color"
-          text={targetText}
-          onChangeText={setTargetText}
-          error={targetText === '' ? undefined : getInputError(hexSchema, targetText)}
-        />
+        <TargetColorField label="Target color" text={targetText} onChangeText={setTargetText} />
       )}
       <View>
         {steps.map((step, index) => (
@@ -54,7 +43,7 @@ export default function StripSteps({ steps, onChoose }: Props) {
             key={index}
             step={step}
             targetHex={targetHex}
-            isNearest={index === nearestIndex}
+            isNearest={step === nearest?.item}
             onPress={() => onChoose(step)}
           />
         ))}
