@@ -1,8 +1,8 @@
 import { bottleSchema } from '../domain/bottle';
 import { type BrushStep, brushStepSchema } from '../domain/brushStep';
 import { checklistTickSchema } from '../domain/checklistTick';
-import type { Entities, TableName } from '../domain/entities';
 import { additiveSchema, ingredientSchema, layerSchema } from '../domain/layer';
+import type { Library } from '../domain/library';
 import { miniatureSchema } from '../domain/miniature';
 import { ESTIMATE_CAVEAT } from '../domain/mixing';
 import { photoSchema } from '../domain/photo';
@@ -40,24 +40,24 @@ function createFrozenRecipeExport(steps: readonly BrushStep[], dropLabel: string
 }
 
 /** One file for each table, and one for the recipes that brush steps have frozen. */
-export function createFullExport(tables: { [Name in TableName]: Entities[Name][] }): CsvExport[] {
-  const { dropLabel } = tables.settings[0] ?? DEFAULT_SETTINGS;
+export function createFullExport(library: Library): CsvExport[] {
+  const { dropLabel } = library.settings[0] ?? DEFAULT_SETTINGS;
   const { frozenRecipe, ...stepShape } = brushStepSchema.shape;
-  const steps = tables.brushSteps.map(({ frozenRecipe, ...step }) => step);
+  const steps = library.brushSteps.map(({ frozenRecipe, ...step }) => step);
   const caveatField = { caveat: ESTIMATE_CAVEAT };
-  const layers = tables.layers.map(layer => ({ ...layer, ...caveatField }));
+  const layers = library.layers.map(layer => ({ ...layer, ...caveatField }));
   return [
-    createTableExport('bottles.csv', bottleSchema.shape, tables.bottles),
-    createTableExport('schemes.csv', schemeSchema.shape, tables.schemes),
+    createTableExport('bottles.csv', bottleSchema.shape, library.bottles),
+    createTableExport('schemes.csv', schemeSchema.shape, library.schemes),
     createTableExport('layers.csv', { ...layerSchema.shape, ...caveatField }, layers),
-    createTableExport('ingredients.csv', ingredientSchema.shape, tables.ingredients),
-    createTableExport('additives.csv', additiveSchema.shape, tables.additives),
-    createTableExport('projects.csv', projectSchema.shape, tables.projects),
-    createTableExport('miniatures.csv', miniatureSchema.shape, tables.miniatures),
+    createTableExport('ingredients.csv', ingredientSchema.shape, library.ingredients),
+    createTableExport('additives.csv', additiveSchema.shape, library.additives),
+    createTableExport('projects.csv', projectSchema.shape, library.projects),
+    createTableExport('miniatures.csv', miniatureSchema.shape, library.miniatures),
     createTableExport('brush-steps.csv', stepShape, steps),
-    createFrozenRecipeExport(tables.brushSteps, dropLabel),
-    createTableExport('photos.csv', photoSchema.shape, tables.photos),
-    createTableExport('checklist-ticks.csv', checklistTickSchema.shape, tables.checklistTicks),
-    createTableExport('settings.csv', settingsSchema.shape, tables.settings),
+    createFrozenRecipeExport(library.brushSteps, dropLabel),
+    createTableExport('photos.csv', photoSchema.shape, library.photos),
+    createTableExport('checklist-ticks.csv', checklistTickSchema.shape, library.checklistTicks),
+    createTableExport('settings.csv', settingsSchema.shape, library.settings),
   ];
 }

@@ -1,12 +1,13 @@
 import type { BottleFields } from '../domain/bottle';
 import { formatEnumLabel } from '../domain/text';
 import type { CsvExport } from './csv/csvExport';
-import { PAINT_HEADER, getPaintCells } from './csv/paintCells';
+import { getPaintCells } from './csv/paintCells';
+import { COLUMN_NAMES, EXPORTED_FIELDS } from './inventory/inventoryLayout';
 
 export function createInventoryExport(bottles: readonly BottleFields[]): CsvExport {
   return {
     fileName: 'ferrule-inventory.csv',
-    header: [...PAINT_HEADER, 'Status', 'Quantity', 'Notes'],
+    header: EXPORTED_FIELDS.map(field => COLUMN_NAMES[field]),
     rowBuilders: bottles.map(bottle => () => [
       ...getPaintCells(bottle),
       formatEnumLabel(bottle.status),

@@ -1,17 +1,8 @@
 import type { Recipe } from '../domain/recipe';
 import type { SchemeFields } from '../domain/scheme';
 import type { CsvExport } from './csv/csvExport';
-import {
-  type MixColumnGroups,
-  getMixColumnGroups,
-  getRecipeCells,
-  getRecipeHeader,
-} from './csv/recipeCells';
+import { getMixColumnGroups, getRecipeCells, getRecipeHeader } from './csv/recipeCells';
 import { createFileName } from './fileName';
-
-export function getSchemeHeader(groups: MixColumnGroups): string[] {
-  return ['Position', ...getRecipeHeader(groups), 'Scheme description', 'Scheme'];
-}
 
 /** The ordered-layer CSV: one row for each of `layers`. */
 export function createSchemeExport(
@@ -22,7 +13,8 @@ export function createSchemeExport(
   const groups = getMixColumnGroups(layers);
   return {
     fileName: createFileName(scheme.name, 'layers.csv'),
-    header: getSchemeHeader(groups),
+    // A required column comes last, so that the importer can tell when a row has been truncated.
+    header: ['Position', ...getRecipeHeader(groups), 'Scheme description', 'Scheme'],
     rowBuilders: layers.map((layer, index) => () => [
       index + 1,
       ...getRecipeCells(layer, groups, dropLabel),

@@ -5,10 +5,11 @@ import { createInventoryExport } from '../../documents/inventoryExport';
 import { createSchemeExport } from '../../documents/schemeExport';
 import { sumBy } from '../../domain/collections';
 import { SETTINGS_ID } from '../../domain/settings';
+import { mapInTimeSlices } from '../../domain/timeSlicing';
 import type { Platform, ProgressListener } from '../../platform/ports';
 import type { ServiceContext } from '../context';
+import { readLibrary } from '../library';
 import { readLayerRecipes } from '../schemes/layerRecipes';
-import { mapInTimeSlices } from '../timeSlicing';
 import { shareTextFiles } from './shareFiles';
 
 async function shareCsvExports(
@@ -54,18 +55,6 @@ export async function exportAllData(
   { repository, platform }: ServiceContext,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const tables = await repository.runQuery(async store => ({
-    bottles: await store.bottles.findMany(),
-    schemes: await store.schemes.findMany(),
-    layers: await store.layers.findMany(),
-    ingredients: await store.ingredients.findMany(),
-    additives: await store.additives.findMany(),
-    projects: await store.projects.findMany(),
-    miniatures: await store.miniatures.findMany(),
-    brushSteps: await store.brushSteps.findMany(),
-    photos: await store.photos.findMany(),
-    checklistTicks: await store.checklistTicks.findMany(),
-    settings: await store.settings.findMany(),
-  }));
-  await shareCsvExports(platform, createFullExport(tables), onProgress);
+  const library = await repository.runQuery(store => readLibrary(store));
+  await shareCsvExports(platform, createFullExport(library), onProgress);
 }

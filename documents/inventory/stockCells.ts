@@ -1,0 +1,77 @@
+import { type BottleFields, type BottleStatus, MAX_QUANTITY } from '../../domain/bottle';
+import {
+  type Cell,
+  createCellError,
+  isPlaceholder,
+  parseCellNumber,
+  readKeyword,
+} from '../csv/cellValues';
+import { STATUS_KEYWORDS } from '../csv/keywords';
+import { removeTextMarker } from '../csv/textMarker';
+
+const QUANTITY_AFFIX_PATTERN = /^[x×] ?| ?([x×]|bottles?|pots?)$/i;
+/** "1/2" or "1 1/2". A numerator or denominator above 4 is more likely a date. */
+const FRACTION_PATTERN = /^(?:(\d+) +)?([1-3])[/⁄]([2-4])$/;
+const CHECK_MARK_PATTERN = /^[x✓✔☑✅]\uFE0F?$/i;
+
+/** Reads "2", "x2", "0,5", "1 1/2", "½" and "half". Returns NaN for anything else. */
+export function parseQuantity(text: string): number {
+  const amount = removeTextMarker(text)
+    .replace(QUANTITY_AFFIX_PATTERN, '')
+    .replace(/^half$/i, '1/2')
+    .replace(/[¼½¾]/, fraction => ` ${fraction.normalize('NFKD')}`)
+    .trim();
+  const [, whole = 0, numerator, denominator] = FRACTION_PATTERN.exec(amount) ?? [];
+  return numerator
+    ? Number(whole) + Number(numerator) / Number(denominator)
+    : parseCellNumber(amount);
+}
+
+function readAmount(cell: Cell): number | null {
+  if (isPlaceholder(cell.text)) {
+    return null;
+  }
+  const amount = parseQuantity(cell.text);
+  if (Number.isNaN(amount) || amount < 0 || amount > MAX_QUANTITY) {
+    throw createCellError(cell, `Enter a number of bottles from 0 to ${MAX_QUANTITY}.`);
+  }
+  return amount;
+}
+
+function readStatus(cell: Cell): BottleStatus | null {
+  return isPlaceholder(cell.text) ? null : readKeyword(cell, STATUS_KEYWORDS);
+}
+
+/** A checklist cell holds a check mark, a yes or no, a number of bottles, or nothing. */
+function readOwnership(cell: Cell): { status?: BottleStatus | null; amount?: number | null } {
+  if (CHECK_MARK_PATTERN.test(cell.text)) {
+    return {};
+  }
+  if (!Number.isNaN(parseQuantity(cell.text))) {
+    return { amount: readAmount(cell) };
+  }
+  const status = readStatus(cell) ?? 'wishlist';
+  // For an owned paint, the quantity decides between owned, low and empty.
+  return status === 'owned' ? {} : { status };
+}
+
+function getStatusForAmount(amount: number): BottleStatus {
+  if (amount === 0) {
+    return 'empty';
+  }
+  return amount < 1 ? 'low' : 'owned';
+}
+
+/** A started bottle counts as one, and is low if it is the only one. A stated status wins. */
+export function readStock(cells: {
+  quantity: Cell;
+  status: Cell;
+  /** Null if the table has no such column. */
+  isOwned: Cell | null;
+}): Pick<BottleFields, 'status' | 'quantity'> {
+  const ownership = cells.isOwned ? readOwnership(cells.isOwned) : {};
+  const status = readStatus(cells.status) ?? ownership.status;
+  const defaultAmount = status === 'empty' || status === 'wishlist' ? 0 : 1;
+  const amount = readAmount(cells.quantity) ?? ownership.amount ?? defaultAmount;
+  return { status: status ?? getStatusForAmount(amount), quantity: Math.ceil(amount) };
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import TextField from '../../../components/TextField';
+import Typography from '../../../components/Typography';
+import { type InventoryDocument, parseInventoryList } from '../../../documents/inventoryImport';
+import { UserFacingError } from '../../../domain/errors';
+
+const EXAMPLE_LIST = 'Abaddon Black\n2x Nuln Oil\nVallejo Bonewhite';
+
+// On a phone the field otherwise grows to the height of the whole list.
+const styles = StyleSheet.create({ input: { maxHeight: 200 } });
+
+interface Props {
+  text: string;
+  onChangeText: (text: string) => void;
+  onSubmit: (list: InventoryDocument) => void;
+}
+
+export default function PastedListCard({ text, onChangeText, onSubmit }: Props) {
+  const [refusal, setRefusal] = useState<string>();
+
+  function submitList() {
+    try {
+      onSubmit(parseInventoryList(text));
+    } catch (error) {
+      setRefusal(error instanceof UserFacingError ? error.message : 'Couldn’t read this list.');
+    }
+  }
+
+  return (
+    <Card className="gap-3 p-4">
+      <View className="gap-1">
+        <Typography role="heading" variant="heading">
+          From a list
+        </Typography>
+        <Typography color="muted">One paint a line, or cells copied from a spreadsheet.</Typography>
+      </View>
+      <TextField
+        label="Paint list"
+        placeholder={EXAMPLE_LIST}
+        value={text}
+        onChangeText={nextText => {
+          setRefusal(undefined);
+          onChangeText(nextText);
+        }}
+        error={refusal}
+        multiline
+        autoCorrect={false}
+        style={styles.input}
+      />
+      <Button
+        label="Review list"
+        variant="secondary"
+        isDisabled={text.trim() === ''}
+        onPress={submitList}
+      />
+    </Card>
+  );
+}
