@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { NativeModules } from 'react-native';
 import { NitroSQLite } from 'react-native-nitro-sqlite';
 import { documentDirectory } from '../../test/nativeFileSystem';
 import { databases } from './databases';
@@ -98,6 +99,13 @@ describe('renameDatabase', () => {
     createFiles('a.db', 'b.db-journal');
     await databases.renameDatabase('a.db', 'b.db');
     expect(readFiles()).toEqual({ 'b.db': 'a.db' });
+  });
+
+  test('does not move the database beside a stale journal that cannot be removed', async () => {
+    createFiles('a.db', 'b.db-journal');
+    jest.spyOn(NativeModules.RNFSManager, 'unlink').mockRejectedValueOnce(new Error('I/O error'));
+    await expect(databases.renameDatabase('a.db', 'b.db')).rejects.toThrow('I/O error');
+    expect(await databases.listDatabases()).toEqual(['a.db']);
   });
 
   test('changes nothing when the target exists', async () => {

@@ -50,9 +50,11 @@ export const databases: DatabasePort = {
   },
 
   async renameDatabase(sourceName, targetName) {
+    // SQLite replays whichever journal has the database's name, so a stale one must go first.
+    if ((await fileSystem.getFileSize(getDatabasePath(targetName))) === null) {
+      await fileSystem.removePath(getJournalPath(targetName));
+    }
     await fileSystem.moveFile(getDatabasePath(sourceName), getDatabasePath(targetName));
-    // SQLite replays whichever journal has the database's name, so a stale one would corrupt it.
-    await fileSystem.removePath(getJournalPath(targetName));
     if ((await fileSystem.getFileSize(getJournalPath(sourceName))) !== null) {
       await fileSystem.moveFile(getJournalPath(sourceName), getJournalPath(targetName));
     }
