@@ -30,3 +30,13 @@ export async function mapInTimeSlices<Item, Result>(
   }
   return results;
 }
+
+export type StageOptions = TimeSliceOptions & Required<Pick<TimeSliceOptions, 'onProgress'>>;
+
+/** Returns the options for the part of a task between the fractions `start` and `end`. */
+export function createStage(options: TimeSliceOptions, start: number, end: number): StageOptions {
+  return {
+    ...options,
+    onProgress: fraction => options.onProgress?.(start + fraction * (end - start)),
+  };
+}

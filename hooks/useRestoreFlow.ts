@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { UserFacingError } from '../domain/errors';
+import type { TimeSliceOptions } from '../domain/timeSlicing';
 import type { Platform } from '../platform/ports';
 import { type VerifiedBackup, discardBackup, pickBackup } from '../services/backup/pickBackup';
-import type { TimeSliceOptions } from '../services/timeSlicing';
 
 const RESTORE_FAILED_MESSAGE = 'Couldn’t restore. Nothing was changed.';
 

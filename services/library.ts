@@ -7,9 +7,9 @@ import {
   createEmptyLibrary,
   splitIntoBatches,
 } from '../domain/library';
+import { type TimeSliceOptions, mapInTimeSlices } from '../domain/timeSlicing';
 import type { Store, StoreReader, Table } from '../storage/repository';
 import type { ServiceContext } from './context';
-import { type TimeSliceOptions, mapInTimeSlices } from './timeSlicing';
 
 export async function readLibrary(
   store: StoreReader,

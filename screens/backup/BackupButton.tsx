@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Button from '../../components/Button';
+import TaskProgress from '../../components/TaskProgress';
 import type { BackupFlow } from '../../hooks/useBackup';
-import TaskProgress from './TaskProgress';
 
 interface Props {
   flow: BackupFlow;

@@ -2,10 +2,10 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import ScrollContent from '../../components/ScrollContent';
 import Sheet from '../../components/Sheet';
+import TaskProgress from '../../components/TaskProgress';
 import type { LibraryCounts } from '../../domain/library';
 import type { RestoreFlow } from '../../hooks/useRestoreFlow';
 import BackupSummary from './BackupSummary';
-import TaskProgress from './TaskProgress';
 
 const PROGRESS_LABELS = { checking: 'Checking the backup', restoring: 'Restoring' };
 

@@ -11,12 +11,16 @@ import { type FileDigest, MANIFEST_NAME, parseManifest } from '../../documents/b
 import { findTableName, parseRecordFile } from '../../documents/backup/recordFiles';
 import { getIds } from '../../domain/collections';
 import { type Library, appendBatch, createEmptyLibrary } from '../../domain/library';
+import {
+  type StageOptions,
+  type TimeSliceOptions,
+  createStage,
+  mapInTimeSlices,
+} from '../../domain/timeSlicing';
 import type { DatabasePort, FileSystemPort, Platform, ZipPort } from '../../platform/ports';
 import { runOnScratchDatabase } from '../databaseFiles';
 import { replaceLibrary } from '../library';
 import { createTemporaryDirectory, tryRemovePath } from '../temporaryFiles';
-import { type TimeSliceOptions, mapInTimeSlices } from '../timeSlicing';
-import { type StageOptions, createStage } from './stages';
 
 /** No entry of a valid archive can have this name. */
 const PICKED_ARCHIVE_NAME = 'picked.backup.zip';

@@ -1,15 +1,14 @@
 import { getPhotoEntryName } from '../../documents/backup/archiveEntries';
 import { createId } from '../../domain/ids';
 import { PHOTO_DIRECTORY, type Photo } from '../../domain/photo';
+import { type TimeSliceOptions, createStage, mapInTimeSlices } from '../../domain/timeSlicing';
 import type { FileSystemPort, Platform } from '../../platform/ports';
 import type { ServiceContext } from '../context';
 import { replaceUnreadableDatabase } from '../databaseFiles';
 import { replaceLibrary } from '../library';
 import { removeUnreferencedPhotoFiles } from '../orphanedFiles';
 import { getPhotoPath } from '../photos/photoFiles';
-import { type TimeSliceOptions, mapInTimeSlices } from '../timeSlicing';
 import { type VerifiedBackup, discardBackup } from './pickBackup';
-import { createStage } from './stages';
 
 /**
  * Moves the photo's file into app storage, and returns its `fileUri`. Never overwrites: an

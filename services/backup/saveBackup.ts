@@ -10,14 +10,13 @@ import { UserFacingError } from '../../domain/errors';
 import { type Library, splitIntoBatches } from '../../domain/library';
 import type { Photo } from '../../domain/photo';
 import { getTimestamp } from '../../domain/time';
+import { type TimeSliceOptions, createStage, mapInTimeSlices } from '../../domain/timeSlicing';
 import type { FileSystemPort, Platform, ProgressListener } from '../../platform/ports';
 import type { ServiceContext } from '../context';
 import { readLibrary } from '../library';
 import { getPhotoPath } from '../photos/photoFiles';
 import { updateSettings } from '../settings/settings';
 import { createTemporaryDirectory, tryRemovePath } from '../temporaryFiles';
-import { type TimeSliceOptions, mapInTimeSlices } from '../timeSlicing';
-import { createStage } from './stages';
 
 export type BackupResult =
   { outcome: 'saved'; missingPhotoCount: number } | { outcome: 'cancelled' };

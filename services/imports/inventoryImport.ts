@@ -13,9 +13,8 @@ import {
   reviewRow,
 } from '../../domain/imports/rowReview';
 import { ROWS_PER_BATCH } from '../../domain/library';
-import { type TimeSliceOptions, mapInTimeSlices } from '../../domain/timeSlicing';
+import { type TimeSliceOptions, createStage, mapInTimeSlices } from '../../domain/timeSlicing';
 import type { ProgressListener } from '../../platform/ports';
-import { createStage } from '../backup/stages';
 import { listBottles } from '../bottles/bottles';
 import { ensureBottles } from '../bottles/bottleWrites';
 import type { ServiceContext } from '../context';

@@ -1,6 +1,6 @@
 import Button from '../../../components/Button';
 import Footer from '../../../components/Footer';
-import TaskProgress from '../../backup/TaskProgress';
+import TaskProgress from '../../../components/TaskProgress';
 import type { ImportPlan } from '../../../domain/imports/importPlan';
 import { formatCount } from '../../../domain/text';
 import { useImportInventory } from '../../../hooks/useCsvImports';

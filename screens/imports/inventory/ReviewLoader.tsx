@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import QueryContent from '../../../components/QueryContent';
 import ScrollContent from '../../../components/ScrollContent';
-import TaskProgress from '../../backup/TaskProgress';
+import TaskProgress from '../../../components/TaskProgress';
 import type { InventoryDocument } from '../../../documents/inventoryImport';
 import { useInventoryReviewQuery } from '../../../hooks/useCsvImports';
 import ReviewPanel from './ReviewPanel';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import ProgressBar from '../../components/ProgressBar';
-import Typography from '../../components/Typography';
+import ProgressBar from './ProgressBar';
+import Typography from './Typography';
 
 interface Props {
   label: string;
