@@ -1,12 +1,11 @@
-import { type BrushStep, isLinkedStep } from '../../domain/brushStep';
 import { getLayerTitle } from '../../domain/layer';
 import { formatMiniatureKind } from '../../domain/miniature';
 import type { MiniatureDetail } from '../../domain/miniatureDetail';
+import { formatStepProgress, isRecordedStep } from '../../domain/paintedRecord';
 import type { Photo } from '../../domain/photo';
 import type { LayerRecipe } from '../../domain/recipe';
 import type { SchemeFields } from '../../domain/scheme';
-import { joinDetails } from '../../domain/text';
-import { formatDate } from '../../domain/time';
+import { capitalizeText, joinDetails } from '../../domain/text';
 import type { PaintCard } from './paintCard';
 
 export type PhotosByOwner = ReadonlyMap<string, readonly Photo[]>;
@@ -21,7 +20,7 @@ export function createSchemeCard(
     title: scheme.name,
     subtitle: '',
     description: scheme.description,
-    steps: layers.map(layer => ({ content: layer, isDone: false, history: [] })),
+    steps: layers.map(layer => ({ content: layer, isDone: false, history: '' })),
     photos: layers.flatMap((layer, index) => {
       const subject = `Step ${index + 1}: ${getLayerTitle(layer)}`;
       return (photosByOwner.get(layer.id) ?? []).map(photo => ({ ...photo, subject }));
@@ -29,16 +28,6 @@ export function createSchemeCard(
   };
 }
 
-function formatStepHistory(step: BrushStep, modelCount: number): string[] {
-  const { doneAt, frozenAt, modelsDone } = step;
-  if (doneAt !== null) {
-    return [`Painted ${formatDate(doneAt)}`];
-  }
-  const progress = modelsDone > 0 ? `${modelsDone} of ${modelCount} models` : 'Not ticked';
-  return frozenAt === null ? [progress] : [progress, `Recorded ${formatDate(frozenAt)}`];
-}
-
-/** The frozen and typed steps. A step that still follows the scheme has not been painted. */
 export function createPaintedCard(
   { miniature, project, steps }: MiniatureDetail,
   photos: readonly Photo[],
@@ -48,13 +37,11 @@ export function createPaintedCard(
     title: miniature.name,
     subtitle: joinDetails(project.name, formatMiniatureKind(miniature)),
     description: '',
-    steps: steps
-      .filter(step => !isLinkedStep(step))
-      .map(step => ({
-        content: step.frozenRecipe ?? step.text,
-        isDone: step.done,
-        history: formatStepHistory(step, miniature.modelCount),
-      })),
+    steps: steps.filter(isRecordedStep).map(step => ({
+      content: step.frozenRecipe ?? step.text,
+      isDone: step.done,
+      history: capitalizeText(formatStepProgress(step, miniature.modelCount) ?? ''),
+    })),
     photos: photos.map(photo => ({ ...photo, subject: '' })),
   };
 }

@@ -17,8 +17,8 @@ export interface CardStep {
   /** A recipe, or the text of a typed step. */
   content: Recipe | string;
   isDone: boolean;
-  /** Lines that say when and how far the step was painted. Empty on a scheme's card. */
-  history: string[];
+  /** When and how far the step was painted. Empty on a scheme's card. */
+  history: string;
 }
 
 function renderMix(recipe: Recipe, dropLabel: string): HtmlContent {
@@ -51,22 +51,22 @@ function renderEstimate(recipe: Recipe): Html {
     ${renderSwatch(hex, coverage, 'large')} ${DAB_BOX}`;
 }
 
-function renderRecipeColumns(recipe: Recipe, history: HtmlContent, dropLabel: string): Html {
+function renderRecipeColumns(recipe: Recipe, history: string, dropLabel: string): Html {
   const { title, type, area, coats, brush } = recipe;
   return html`<div class="step-title">
       <h3>${getLayerTitle(recipe)}</h3>
       <p class="detail">${title !== '' && joinDetails(formatEnumLabel(type), area)}</p>
       <p class="detail">${joinDetails(formatCount(coats, 'coat'), brush)}</p>
-      ${history}
+      <p class="detail accent">${history}</p>
     </div>
     <div class="fill">${renderMix(recipe, dropLabel)}</div>
     ${renderEstimate(recipe)}`;
 }
 
-function renderTypedColumns(text: string, history: HtmlContent): Html {
+function renderTypedColumns(text: string, history: string): Html {
   return html`<div class="fill">
     <h3>${text}</h3>
-    ${history}
+    <p class="detail accent">${history}</p>
   </div>`;
 }
 
@@ -79,13 +79,12 @@ export function renderCardStep(
   index: number,
   dropLabel: string,
 ): Html {
-  const historyLines = history.map(line => html`<p class="detail accent">${line}</p>`);
   const isTyped = typeof content === 'string';
   return html`<div class="step row unbreakable">
     <div class="columns">
       ${renderTickBox(isDone)}
       <p class="step-number">${index + 1}</p>
-      ${isTyped ? renderTypedColumns(content, historyLines) : renderRecipeColumns(content, historyLines, dropLabel)}
+      ${isTyped ? renderTypedColumns(content, history) : renderRecipeColumns(content, history, dropLabel)}
     </div>
     ${!isTyped && renderRecipeNotes(content)}
   </div>`;

@@ -18,7 +18,9 @@ export default function ProjectSelector({ checklist: { project, hasProjects } }:
   const [isChoosing, setIsChoosing] = useState(false);
 
   if (!hasProjects) {
-    return <Notice message="Create a project on the Projects tab to tick these checks for it." />;
+    return (
+      <Notice message="To tick an article’s checks, first create a project on the Projects tab." />
+    );
   }
   return (
     <Card className="px-4 py-0.5">

@@ -36,9 +36,8 @@ export default function NewPhotoSheet({ owner, draft: { pickedPhoto, kind }, onC
           accessible
           aria-label="Chosen photo"
           source={{ uri: pickedPhoto.previewUri }}
-          resizeMode="contain"
           accessibilityIgnoresInvertColors
-          className="h-44 rounded-medium bg-well"
+          className="h-[104px] w-20 rounded-medium bg-well"
         />
       }
       onSubmit={fields => addPhoto.run({ owner, pickedPhoto, fields }, { onSuccess: onClose })}

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import FormChoicePills from '../../components/FormChoicePills';
 import FormTextField from '../../components/FormTextField';
 import { PHOTO_KINDS, type PhotoFields, photoFieldsSchema } from '../../domain/photo';
@@ -21,8 +22,12 @@ export default function PhotoFormSheet({ initialFields, preview, ...sheetProps }
   });
   return (
     <FormSheet form={form} submitLabel="Save photo" {...sheetProps}>
-      {preview}
-      <FormChoicePills control={form.control} name="kind" label="Kind" options={PHOTO_KINDS} />
+      <View className="flex-row gap-3">
+        {preview}
+        <View className="flex-1">
+          <FormChoicePills control={form.control} name="kind" label="Kind" options={PHOTO_KINDS} />
+        </View>
+      </View>
       <FormTextField control={form.control} name="caption" label="Caption" placeholder="Optional" />
     </FormSheet>
   );

@@ -1,4 +1,5 @@
 import { FlatList, View } from 'react-native';
+import Typography from '../../components/Typography';
 import { PHOTO_KINDS, type Photo, type PhotoKind } from '../../domain/photo';
 import { GUTTER } from '../../theme/layout';
 import PhotoSlot from './PhotoSlot';
@@ -17,7 +18,7 @@ interface Props {
 export default function PhotoTiles({ photos, onOpen, onAdd }: Props) {
   const emptyKinds = PHOTO_KINDS.filter(kind => photos.every(photo => photo.kind !== kind));
   const renderSlots = (className: string) => (
-    <View className="grow flex-row items-end gap-2">
+    <View className="flex-row gap-2">
       {emptyKinds.map(kind => (
         <PhotoSlot key={kind} kind={kind} onAdd={onAdd} className={className} />
       ))}
@@ -39,7 +40,14 @@ export default function PhotoTiles({ photos, onOpen, onAdd }: Props) {
             onOpen={onOpen}
           />
         )}
-        ListFooterComponent={renderSlots('h-28 w-20')}
+        ListFooterComponent={
+          emptyKinds.length > 0 ? (
+            <View className="grow justify-end gap-1.5">
+              <Typography variant="overline">Add</Typography>
+              {renderSlots('h-28 w-20')}
+            </View>
+          ) : null
+        }
         initialNumToRender={4}
         windowSize={5}
         showsHorizontalScrollIndicator={false}

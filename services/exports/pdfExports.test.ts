@@ -126,7 +126,7 @@ describe('exportPaintedCard', () => {
   it('counts the models of a started step', async () => {
     await countModels(context, unit, 0, 6);
 
-    expect(await exportCardText()).toContain('6 of 10 models Recorded');
+    expect(await exportCardText()).toContain('6 of 10 models since');
   });
 
   it('omits steps that have not been started', async () => {
@@ -135,10 +135,11 @@ describe('exportPaintedCard', () => {
     expect(await exportCardText()).not.toContain('Folds');
   });
 
-  it('prints typed steps', async () => {
+  it('prints a ticked typed step', async () => {
     await addTypedStep(context, { miniatureId: unit.id, text: 'Freehand the banner' });
+    await tickStep(context, unit, 3);
 
-    expect(await exportCardText()).toContain('1 Freehand the banner Not ticked');
+    expect(await exportCardText()).toContain('1 Freehand the banner Done');
   });
 });
 
