@@ -39,13 +39,15 @@ export async function pickScheme(page: Page, name: string) {
   await expect(page.getByRole('button', { name: `Open scheme ${name}` })).toBeVisible();
 }
 
-/** Opens the card of a project or a miniature. */
-export async function openCard(page: Page, name: string) {
-  await page
+/** The card of a project or a miniature. */
+export function getCard(page: Page, name: string) {
+  return page
     .getByRole('button')
-    .filter({ has: page.getByText(name, { exact: true }) })
-    .last()
-    .click();
+    .filter({ has: page.getByText(name, { exact: true }), hasNotText: 'Next action' });
+}
+
+export async function openCard(page: Page, name: string) {
+  await getCard(page, name).click();
 }
 
 export async function openProject(page: Page, name: string) {
@@ -63,4 +65,24 @@ export async function addTypedStep(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'What to do' }).fill(text);
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('checkbox', { name: text })).toBeVisible();
+}
+
+export async function goBack(page: Page, screenCount = 1) {
+  for (let index = 0; index < screenCount; index += 1) {
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+  }
+}
+
+export const getButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true });
+
+/** Covered screens stay in the page, so their text has to be filtered out. */
+export const getVisibleText = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
+
+/** Desk mode shows a tap before it is written. The bottle list is read after every earlier write. */
+export async function waitForDeskWrites(page: Page) {
+  await getButton(page, 'Bottles to pull').click();
+  await expect(page.getByRole('dialog').getByText('Owned').first()).toBeVisible();
+  await getButton(page, 'Close').click();
 }

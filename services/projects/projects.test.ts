@@ -1,9 +1,8 @@
-import { createId } from '../../domain/ids';
 import { addBottle, addScheme, buildRecipe } from '../../test/builders';
+import { addOwnedPhoto } from '../../test/photoBuilders';
 import { addMiniature, addProject, countModels, tickStep } from '../../test/projectBuilders';
 import { createTestContext, readAllTables, readRows, writeRows } from '../../test/testContext';
 import { addTypedStep } from '../brushSteps/typedSteps';
-import { getPhotoPath } from '../photos/photoFiles';
 import { deleteScheme } from '../schemes/schemes';
 import { updateSettings } from '../settings/settings';
 import { deleteMiniature, listMiniatures, updateMiniature } from './miniatures';
@@ -17,25 +16,8 @@ const addEntry = (fields = {}) =>
   addMiniature(context, { projectId: project.id, schemeId: scheme.id, ...fields });
 const advanceClock = () => jest.advanceTimersByTime(1000);
 
-async function storePhoto(ownerType, owner, kind = 'test') {
-  const { files } = context.platform;
-  const id = createId();
-  const takenAt = new Date().toISOString();
-  const photo = {
-    id,
-    ownerType,
-    ownerId: owner.id,
-    kind,
-    caption: '',
-    fileUri: `photos/${id}.jpg`,
-    takenAt,
-  };
-  await files.makeDirectory(getPhotoPath(files, 'photos'));
-  await files.writeText(getPhotoPath(files, photo.fileUri), 'image');
-  await writeRows(context, 'photos', [photo]);
-  advanceClock();
-  return photo;
-}
+const storePhoto = (ownerType, owner, kind = 'test') =>
+  addOwnedPhoto(context, ownerType, owner, { kind });
 
 beforeEach(async () => {
   context = await createTestContext();

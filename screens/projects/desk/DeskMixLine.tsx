@@ -27,7 +27,7 @@ export default function DeskMixLine({ line, status, dropLabel, hasRatio, hasDivi
     >
       <MixLineSwatch line={line} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="max-w-full grow basis-24">
+        <View className="max-w-full grow basis-20">
           <Typography variant="largeLabel">{name}</Typography>
           <View className="flex-row flex-wrap items-center gap-x-2">
             {details !== '' && (
