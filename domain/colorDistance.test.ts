@@ -37,7 +37,7 @@ describe('findNearestByColor', () => {
 
 test.each([
   [0, 'Very close'],
-  [2, 'Close'],
+  [2, 'Fairly close'],
   [5, 'Slightly different'],
   [5.1, 'Clearly different'],
   [40, 'Very different'],

@@ -6,7 +6,7 @@ const MAX_REACHABLE_DISTANCE = 5;
 
 const DISTANCE_LABELS = [
   { maxDistance: 1.5, label: 'Very close' },
-  { maxDistance: 3, label: 'Close' },
+  { maxDistance: 3, label: 'Fairly close' },
   { maxDistance: MAX_REACHABLE_DISTANCE, label: 'Slightly different' },
   { maxDistance: 12, label: 'Clearly different' },
 ];

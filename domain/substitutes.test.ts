@@ -1,7 +1,6 @@
 import { buildBottle } from '../test/builders';
 import { getCoverage } from './bottle';
 import { loadCatalog } from './catalog/catalog';
-import { isWithinReach } from './colorDistance';
 import { findCatalogSubstitutes, findStockMixes, findStockSubstitutes } from './substitutes';
 
 const getNames = substitutes => substitutes.map(({ paint }) => paint.name);
@@ -155,11 +154,11 @@ describe('findStockMixes', () => {
     ]);
   });
 
-  test('keeps only the best mix when none is within reach', () => {
-    const bottles = ['#203D7C', '#207040'].map(swatchHex => buildBottle({ swatchHex }));
+  test('keeps the nearest mixes when none is within reach', () => {
+    const bottles = ['#652020', '#642020', '#207040'].map(swatchHex => buildBottle({ swatchHex }));
 
     const mixes = findStockMixes(request, bottles);
 
-    expect(mixes.map(mix => isWithinReach(mix.distance))).toEqual([false]);
+    expect(mixes.map(mix => mix.hex)).toEqual(['#652020', '#642020']);
   });
 });

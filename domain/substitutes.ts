@@ -11,6 +11,9 @@ import { splitWords } from './search/searchTerms';
 
 const SUBSTITUTE_COUNT = 5;
 
+/** In CIEDE2000 units. */
+const ALTERNATIVE_MIX_MARGIN = 2;
+
 /** Less than one shared word of a name, so that the finish only breaks ties. */
 const SAME_FINISH_SCORE = 0.5;
 
@@ -102,7 +105,7 @@ function isMixable(bottle: Bottle): bottle is Bottle & { swatchHex: string } {
   return isInStock(bottle) && bottle.swatchHex !== null && getPaintKind(bottle) === 'color';
 }
 
-/** The mixes of bottles in stock that reach the target, or else only the best one. */
+/** The mixes of bottles in stock that reach the target, or come about as near as the best. */
 export function findStockMixes(
   { targetHex, coverage, excludedBottleId }: MixRequest,
   bottles: readonly Bottle[],
@@ -120,6 +123,6 @@ export function findStockMixes(
       parts,
     })),
   }));
-  const reachableMixes = mixes.filter(mix => isWithinReach(mix.distance));
-  return reachableMixes.length > 0 ? reachableMixes : mixes.slice(0, 1);
+  const maxDistance = (mixes[0]?.distance ?? 0) + ALTERNATIVE_MIX_MARGIN;
+  return mixes.filter(({ distance }) => isWithinReach(distance) || distance <= maxDistance);
 }

@@ -56,7 +56,12 @@ export default function RanOutSheet({ bottle, onReplace, onClose }: Props) {
     switch (source) {
       case 'stock':
         return (
-          <StockSubstitutes original={original} bottles={bottles} onChoose={replaceWithBottle} />
+          <StockSubstitutes
+            original={original}
+            bottles={bottles}
+            onChoose={replaceWithBottle}
+            onShowMixes={canMix ? () => setSource('mix') : undefined}
+          />
         );
       case 'mix':
         return swatchHex === null ? (
