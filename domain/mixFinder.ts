@@ -9,7 +9,9 @@ const MAX_INGREDIENT_COUNT = 3;
 const MAX_TOTAL_PARTS = 10;
 
 /** Paint models disagree most about mixes of distant colors, so only near bottles are tried. */
-const CANDIDATE_COUNT = 20;
+const CANDIDATE_COUNT = 16;
+/** How many colors the candidates are chosen from. */
+const SHORTLIST_COUNT = 100;
 /** How many mixes of each size the search extends by another part. */
 const BEAM_WIDTH = 8;
 
@@ -48,14 +50,27 @@ function mapChannels(channels: Rgb, convertChannel: (channel: number) => number)
   return [convertChannel(channels[0]), convertChannel(channels[1]), convertChannel(channels[2])];
 }
 
+/** Keeps the colors nearest in sRGB, which costs a fraction of CIEDE2000 in a large inventory. */
+function shortlistBottles(targetHex: string, bottles: readonly BottleColor[]): BottleColor[] {
+  const target = toRgb(targetHex);
+  const squaredDistances = bottles.map(bottle => {
+    const rgb = toRgb(bottle.hex);
+    const red = rgb[0] - target[0];
+    const green = rgb[1] - target[1];
+    const blue = rgb[2] - target[2];
+    return red * red + green * green + blue * blue;
+  });
+  const limit = new Uint32Array(new Set(squaredDistances)).sort()[SHORTLIST_COUNT] ?? Infinity;
+  return bottles.filter((_, index) => (squaredDistances[index] ?? 0) < limit);
+}
+
 function selectCandidates(targetHex: string, bottles: readonly BottleColor[]): Candidate[] {
   const getHex = (bottle: BottleColor) => bottle.hex;
-  return findNearestByColor(targetHex, uniqueBy(bottles, getHex), getHex, CANDIDATE_COUNT).map(
-    ({ item: { id, hex } }) => {
-      const rgb = toRgb(hex);
-      return { id, hex, rgb, ksRatios: mapChannels(rgb, toKsRatio) };
-    },
-  );
+  const shortlist = uniqueBy(shortlistBottles(targetHex, bottles), getHex);
+  return findNearestByColor(targetHex, shortlist, getHex, CANDIDATE_COUNT).map(({ item }) => {
+    const rgb = toRgb(item.hex);
+    return { ...item, rgb, ksRatios: mapChannels(rgb, toKsRatio) };
+  });
 }
 
 function getWeightedMean(rows: Row[], totalParts: number, field: 'rgb' | 'ksRatios'): Rgb {
@@ -71,21 +86,33 @@ function getWeightedMean(rows: Row[], totalParts: number, field: 'rgb' | 'ksRati
   return [red / totalParts, green / totalParts, blue / totalParts];
 }
 
-/**
- * Takes the worse of two predictions. The Kubelka–Munk estimate tends to be too dark and the sRGB
- * average too light, so a mix that is near under both does not depend on either being right.
- */
-function scoreMix(rows: Row[], totalParts: number, getDistance: DistanceFunction): ScoredMix {
-  const estimate = mapChannels(getWeightedMean(rows, totalParts, 'ksRatios'), fromKsRatio);
-  const distance = Math.max(
-    getDistance(mapChannels(estimate, Math.round)),
-    getDistance(getWeightedMean(rows, totalParts, 'rgb')),
-  );
-  return { rows, cost: distance + INGREDIENT_COST * rows.length + PART_COST * totalParts };
-}
-
 function compareCosts(first: ScoredMix, second: ScoredMix): number {
   return first.cost - second.cost;
+}
+
+/**
+ * Scores each mix by the worse of two predictions, cheapest first. The Kubelka–Munk estimate tends
+ * to be too dark and the sRGB average too light, so a mix that is near under both does not depend
+ * on either being right. Leaves out the mixes whose average alone keeps them out of the beam.
+ */
+function rankMixes(mixes: Row[][], totalParts: number, getDistance: DistanceFunction): ScoredMix[] {
+  const getCost = (rows: Row[], rgb: Rgb) =>
+    getDistance(rgb) + INGREDIENT_COST * rows.length + PART_COST * totalParts;
+  const mixesByAverage = mixes
+    .map(rows => ({ rows, cost: getCost(rows, getWeightedMean(rows, totalParts, 'rgb')) }))
+    .sort(compareCosts);
+
+  const rankedMixes: ScoredMix[] = [];
+  for (const { rows, cost } of mixesByAverage) {
+    if (cost >= (rankedMixes[BEAM_WIDTH - 1]?.cost ?? Infinity)) {
+      break;
+    }
+    const ksRatios = getWeightedMean(rows, totalParts, 'ksRatios');
+    const estimate = mapChannels(ksRatios, ksRatio => Math.round(fromKsRatio(ksRatio)));
+    rankedMixes.push({ rows, cost: Math.max(cost, getCost(rows, estimate)) });
+    rankedMixes.sort(compareCosts);
+  }
+  return rankedMixes;
 }
 
 function hasCandidate(rows: Row[], candidate: Candidate): boolean {
@@ -113,15 +140,13 @@ function getMixKey(rows: Row[]): string {
     .join();
 }
 
-/** A beam search that adds one part at a time. Returns every mix it tried, best first. */
+/** A beam search that adds one part at a time. Returns the mixes of every size, best first. */
 function searchMixes(candidates: Candidate[], getDistance: DistanceFunction): Row[][] {
   const triedMixes: ScoredMix[] = [];
   let beam: Row[][] = [[]];
   for (let totalParts = 1; totalParts <= MAX_TOTAL_PARTS; totalParts += 1) {
     const extensions = beam.flatMap(rows => listExtensions(rows, candidates));
-    const mixes = uniqueBy(extensions, getMixKey)
-      .map(rows => scoreMix(rows, totalParts, getDistance))
-      .sort(compareCosts);
+    const mixes = rankMixes(uniqueBy(extensions, getMixKey), totalParts, getDistance);
     triedMixes.push(...mixes);
     beam = mixes.slice(0, BEAM_WIDTH).map(mix => mix.rows);
   }

@@ -56,10 +56,10 @@ export function describeComparablePaints(original: Paint): string {
     primer: `${coverage} primers`,
     spray: `${coverage} sprays`,
     technical: 'technical paints',
-    medium: 'mediums and thinners',
+    medium: 'mediums or thinners',
     effectMedium: 'effect mediums',
     varnish: 'varnishes',
-    solvent: 'cleaners and solvents',
+    solvent: 'cleaners or solvents',
   };
   return labelsByKind[getPaintKind(original)];
 }

@@ -71,8 +71,8 @@ describe('findStockSubstitutes', () => {
   });
 
   test('replaces a paint without a swatch with paints that share a word of its name', () => {
-    const original = buildBottle({ name: 'Old Blood Red', swatchHex: null });
-    const bottles = ['Flat Red', 'Sky Blue', 'Blood Red'].map(name => buildBottle({ name }));
+    const original = buildBottle({ name: 'The Blood Red', swatchHex: null });
+    const bottles = ['Flat Red', 'The Fang', 'Blood Red'].map(name => buildBottle({ name }));
 
     expect(getNames(findStockSubstitutes(original, bottles))).toEqual(['Blood Red', 'Flat Red']);
   });

@@ -16,6 +16,7 @@ const ALTERNATIVE_MIX_MARGIN = 2;
 
 /** Less than one shared word of a name, so that the finish only breaks ties. */
 const SAME_FINISH_SCORE = 0.5;
+const STOP_WORDS = ['a', 'and', 'for', 'of', 'the'];
 
 export interface Substitute<Item> {
   paint: Item;
@@ -37,7 +38,9 @@ export interface MixRequest {
 
 /** Any varnish can stand in for a varnish, but a color must share a word, such as "red". */
 function rankByName<Item extends Paint>(original: Paint, paints: readonly Item[]): Item[] {
-  const originalWords = new Set(splitWords(original.name));
+  const originalWords = new Set(
+    splitWords(original.name).filter(word => !STOP_WORDS.includes(word)),
+  );
   const minScore = isColorless(original) ? 0 : 1;
   const getScore = (paint: Paint) =>
     splitWords(paint.name).filter(word => originalWords.has(word)).length +

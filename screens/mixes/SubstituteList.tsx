@@ -30,7 +30,7 @@ export default function SubstituteList<Item>({
       <StateMessage
         icon={SearchX}
         title="Nothing to compare"
-        message={`Found no ${description}.`}
+        message={`Found no ${description}. Try another list, or pick a bottle yourself.`}
       />
     );
   }
