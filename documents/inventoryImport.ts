@@ -8,6 +8,7 @@ import {
   detectLayoutFromValues,
   findLayoutProblem,
   scoreInventoryHeader,
+  scoreListHeader,
 } from './inventory/detectLayout';
 import { type InventoryLayout, getDataRecords } from './inventory/inventoryLayout';
 import { readInventoryRecord } from './inventory/readInventoryRecord';
@@ -52,7 +53,7 @@ export function parseInventoryList(text: string): InventoryDocument {
   if (text.length > MAX_CSV_BYTES) {
     throw new UserFacingError(TOO_LARGE_MESSAGE);
   }
-  const table = parseCsvTable(text.replace(LIST_MARKER_PATTERN, ''), scoreInventoryHeader);
+  const table = parseCsvTable(text.replace(LIST_MARKER_PATTERN, ''), scoreListHeader);
   if (table.hasHeader) {
     return { table, layout: detectLayoutFromHeader(table) };
   }

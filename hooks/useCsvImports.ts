@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { useId, useState } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 import { useServiceContext } from '../contexts/ServicesContext';
 import type { InventoryDocument } from '../documents/inventoryImport';
 import { UserFacingError } from '../domain/errors';
+import type { ImportPlan } from '../domain/imports/importPlan';
 import type { ServiceContext } from '../services/context';
 import {
   importInventory,
@@ -15,7 +16,16 @@ import { useProgressAction } from './useProgressAction';
 
 const IMPORT_FAILED_MESSAGE = 'Couldn’t import. Nothing was changed.';
 
-export const useImportInventory = () => useProgressAction(importInventory, IMPORT_FAILED_MESSAGE);
+/** Leaving the screen rolls back an import that is still running. */
+export function useImportInventory() {
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+  return useProgressAction((context, onProgress, additions: ImportPlan['additions']) => {
+    controllerRef.current = new AbortController();
+    return importInventory(context, onProgress, additions, controllerRef.current.signal);
+  }, IMPORT_FAILED_MESSAGE);
+}
+
 export const useImportScheme = () => useAction(importScheme, IMPORT_FAILED_MESSAGE);
 
 export const usePickInventoryFile = () => usePickFile(pickInventoryFile);

@@ -20,6 +20,7 @@ export interface CsvTable {
 export type HeaderScorer = (cells: readonly string[]) => number;
 
 export const MAX_ROW_COUNT = 20_000;
+const MAX_BLANK_ROW_COUNT = 2 * MAX_ROW_COUNT;
 const MAX_COLUMN_COUNT = 1024;
 const MAX_HEADER_INDEX = 20;
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -41,6 +42,8 @@ function parseRecords(text: string, delimiter: string, maxCount: number) {
   const records: CsvRecord[] = [];
   let malformedLine: number | undefined;
   let line = 1;
+  let blankRowCount = 0;
+  const isAtLimit = () => records.length >= maxCount || blankRowCount > MAX_BLANK_ROW_COUNT;
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
@@ -54,14 +57,16 @@ function parseRecords(text: string, delimiter: string, maxCount: number) {
       const isCodeFence = data.length === 1 && CODE_FENCE_PATTERN.test(content);
       if (content.trim() !== '' && !isCodeFence) {
         records.push({ line, cells: data.slice(0, MAX_COLUMN_COUNT).map(cell => cell.trim()) });
+      } else {
+        blankRowCount += 1;
       }
       line += 1 + countLineBreaks(content);
-      if (records.length >= maxCount) {
+      if (isAtLimit()) {
         parser.abort();
       }
     },
   });
-  return { records, malformedLine };
+  return { records, malformedLine, isAtLimit: isAtLimit() };
 }
 
 function getMedianCellCount(records: readonly CsvRecord[]): number {
@@ -98,7 +103,7 @@ export function parseCsvTable(text: string, scoreHeader: HeaderScorer): CsvTable
   );
   const hasHeader = headerScore > 0;
   const maxRecordCount = MAX_ROW_COUNT + (hasHeader ? headerIndex + 1 : 0);
-  const { records, malformedLine } = parseRecords(
+  const { records, malformedLine, isAtLimit } = parseRecords(
     removeSpacesBeforeQuotes(normalizedText, delimiter),
     delimiter,
     maxRecordCount + 1,
@@ -109,13 +114,13 @@ export function parseCsvTable(text: string, scoreHeader: HeaderScorer): CsvTable
       `Line ${malformedLine} has a quotation mark that does not enclose a whole cell. Remove it and try again.`,
     );
   }
+  if (isAtLimit) {
+    throw new UserFacingError(
+      'This has more than 20,000 rows. Delete any blank rows, or split it into smaller CSV files.',
+    );
+  }
   if (!firstRecord) {
     throw new UserFacingError('This file is empty. Export it again, or choose another.');
-  }
-  if (records.length > maxRecordCount) {
-    throw new UserFacingError(
-      'This has more than 20,000 rows. Split it into smaller CSV files and import them one at a time.',
-    );
   }
   return {
     records: records.slice(headerIndex),

@@ -22,6 +22,7 @@ interface ColumnRule {
 }
 
 const MAX_COLUMN_NAME_LENGTH = 60;
+const LIST_HEADER_PATTERN = /^(name|paints?|paintname)$/;
 /** 70.950, XF-1, AK11001, 09037. */
 const CODE_PATTERN = /^(\d+[.-]\d{2,}|[a-z]{1,4}[ -]?\d+|\d{4,})$/i;
 
@@ -65,6 +66,12 @@ function applyRules(columns: Column[], rules: readonly ColumnRule[]): Map<Column
 export function scoreInventoryHeader(cells: readonly string[]): number {
   const keys = cells.filter(Boolean).map(getHeaderKey);
   return keys.filter(key => HEADER_RULES.some(({ pattern }) => pattern.test(key))).length;
+}
+
+/** Pasted text rarely has a header, so a lone word such as "Notes" is not taken for one. */
+export function scoreListHeader(cells: readonly string[]): number {
+  const score = scoreInventoryHeader(cells);
+  return score > 1 || LIST_HEADER_PATTERN.test(getHeaderKey(cells[0] ?? '')) ? score : 0;
 }
 
 /** Maps columns by the names in the first record, each moved `headerOffset` columns right. */

@@ -55,7 +55,7 @@ export const HEADER_RULES: readonly HeaderRule[] = [
   { field: 'name', pattern: /^paints?$/ },
   { field: 'name', pattern: /^(product|item|title)$/ },
   { field: 'name', pattern: COLOR_PATTERN, acceptsValues: hasPaintNameValues },
-  { field: 'name', pattern: /^(description|shade)$/ },
+  { field: 'name', pattern: /^description$/ },
 
   { field: 'brand', pattern: /^(paint)?(brand|manufacturer|maker?|company|mfr|mfg)(name)?$/ },
   { field: 'brand', pattern: /^(vendor|marke|hersteller|marque|marca|merk)$/ },

@@ -1,8 +1,9 @@
 import type { Paint } from '../bottle';
-import { groupBy } from '../collections';
+import { loadCatalog, loadCatalogSearch } from '../catalog/catalog';
 import { type PaintSearch, createPaintSearch } from '../paintSearch';
 import { PaintIndex } from '../search/paintIndex';
 import { splitWords } from '../search/searchTerms';
+import { mapInTimeSlices } from '../timeSlicing';
 import { getComparisonKey, haveEqualKeys, isEmptyOrEqual } from './comparisonKey';
 
 type PaintLabel = Pick<Paint, 'brand' | 'name' | 'range' | 'paintType'>;
@@ -16,6 +17,8 @@ export interface CatalogResult {
 
 const MAX_SUGGESTION_COUNT = 6;
 const MAX_SEARCH_RESULT_COUNT = 20;
+/** A search takes milliseconds on a phone, so 20,000 unknown names would take minutes. */
+const MAX_SEARCH_COUNT = 2000;
 /** Each word that two different ranges share adds 1. */
 const SCORES = { longerName: 1, similarName: 10, sameName: 20, sameRange: 100 };
 /** The catalog's way of separating two paints that have the same label. */
@@ -42,12 +45,15 @@ function hasSimilarName(label: PaintLabel, paint: Paint): boolean {
   return lengthDifference <= splitWords(label.name).length;
 }
 
+/** An ink called Black is not the paint Black. Acrylic is the default, so it excludes only primers. */
+function hasCompatibleType({ paintType }: PaintLabel, paint: Paint): boolean {
+  return paintType === 'acrylic' ? paint.paintType !== 'primer' : paint.paintType === paintType;
+}
+
 /** Zero means that `paint` is not worth suggesting. */
 function scoreSuggestion(label: PaintLabel, paint: Paint): number {
   const isInRange = isEmptyOrEqual(label.range, paint.range);
-  // Acrylic is the default type, so it says nothing. An ink called Black is not the paint Black.
-  const hasOtherType = label.paintType !== 'acrylic' && label.paintType !== paint.paintType;
-  if (!isInRange && hasOtherType) {
+  if (!isInRange && !hasCompatibleType(label, paint)) {
     return 0;
   }
   if (!hasSimilarName(label, paint)) {
@@ -62,27 +68,54 @@ function scoreSuggestion(label: PaintLabel, paint: Paint): number {
   );
 }
 
-/** A label's brand must come from `normalizeBrandName`. */
-export function createCatalogLookup(
-  catalog: readonly Paint[],
-  searchCatalog: PaintSearch<Paint>,
-): (label: PaintLabel) => CatalogResult {
-  const paintsByNameKey = groupBy(catalog, getNameKey);
-  const labelIndex = new PaintIndex();
+function rankSuggestions(label: PaintLabel, paints: Paint[]): Paint[] {
+  return [...new Set(paints)]
+    .map(paint => ({ paint, score: scoreSuggestion(label, paint) }))
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score)
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(({ paint }) => paint);
+}
 
-  /** `searchCatalog` also finds paints by their color in words. A second search drops those. */
-  function searchLabels(query: string): Paint[] {
-    const results = searchCatalog(query).slice(0, MAX_SEARCH_RESULT_COUNT);
-    const labels = results.map(paint => ({ ...paint, swatchHex: null, paint }));
-    return labels.length === 0
-      ? []
-      : createPaintSearch(labels, labelIndex)(query).map(({ paint }) => paint);
-  }
+/** The returned search finds nothing after MAX_SEARCH_COUNT calls. */
+function createLabelSearch(searchCatalog: PaintSearch<Paint>): PaintSearch<Paint> {
+  const labelIndex = new PaintIndex();
+  let searchCount = 0;
+  return query => {
+    searchCount += 1;
+    const results = searchCount <= MAX_SEARCH_COUNT ? searchCatalog(query) : [];
+    if (results.length === 0) {
+      return [];
+    }
+    // `searchCatalog` also finds paints by their color in words. Searching again drops those.
+    const labels = results
+      .slice(0, MAX_SEARCH_RESULT_COUNT)
+      .map(paint => ({ ...paint, swatchHex: null, paint }));
+    return createPaintSearch(labels, labelIndex)(query).map(({ paint }) => paint);
+  };
+}
+
+async function buildNameIndex(): Promise<Map<string, Paint[]>> {
+  const paintsByNameKey = new Map<string, Paint[]>();
+  await mapInTimeSlices(await loadCatalog(), paint => {
+    const nameKey = getNameKey(paint);
+    paintsByNameKey.set(nameKey, [...(paintsByNameKey.get(nameKey) ?? []), paint]);
+  });
+  return paintsByNameKey;
+}
+
+let nameIndexPromise: Promise<Map<string, Paint[]>> | undefined;
+
+/** Create one for each import. A label's brand must come from `normalizeBrandName`. */
+export async function createCatalogLookup(): Promise<(label: PaintLabel) => CatalogResult> {
+  nameIndexPromise ??= buildNameIndex();
+  const paintsByNameKey = await nameIndexPromise;
+  const searchLabels = createLabelSearch(await loadCatalogSearch());
 
   return label => {
     const nameKey = getNameKey(label);
-    const namesakes = paintsByNameKey.get(nameKey) ?? [];
-    const exactPaints = namesakes.filter(
+    const sameNamePaints = paintsByNameKey.get(nameKey) ?? [];
+    const exactPaints = sameNamePaints.filter(
       paint =>
         isEmptyOrEqual(label.brand, paint.brand) &&
         isEmptyOrEqual(label.range, paint.range) &&
@@ -93,22 +126,15 @@ export function createCatalogLookup(
       return { paint: singleColor, suggestions: [] };
     }
     if (exactPaints.length > 0) {
-      return { paint: null, suggestions: exactPaints.slice(0, MAX_SUGGESTION_COUNT) };
+      return { paint: null, suggestions: rankSuggestions(label, exactPaints) };
     }
-
-    const candidates = new Set([
-      ...namesakes.filter(
+    const nearPaints = [
+      ...sameNamePaints.filter(
         paint =>
           isEmptyOrEqual(label.brand, paint.brand) || haveEqualKeys(label.range, paint.range),
       ),
       ...searchLabels(`${label.brand} ${label.name}`),
-    ]);
-    const suggestions = [...candidates]
-      .map(paint => ({ paint, score: scoreSuggestion(label, paint) }))
-      .filter(({ score }) => score > 0)
-      .sort((first, second) => second.score - first.score)
-      .slice(0, MAX_SUGGESTION_COUNT)
-      .map(({ paint }) => paint);
-    return { paint: null, suggestions };
+    ];
+    return { paint: null, suggestions: rankSuggestions(label, nearPaints) };
   };
 }

@@ -70,11 +70,9 @@ export function reviewRow(
 
 /** A file that lists both "Game Ink, Black" and "Game Color, Black" means two different paints. */
 export function removeListedSuggestions(rows: readonly ReviewedRow[]): ReviewedRow[] {
-  const getIdentity = ({ existingBottle, paintKey }: ImportCandidate) =>
-    existingBottle?.id ?? paintKey;
-  const listedPaints = new Set(rows.map(row => getIdentity(row.original)));
+  const listedKeys = new Set(rows.map(row => row.original.paintKey));
   return rows.map(({ original, suggestions }) => ({
     original,
-    suggestions: suggestions.filter(suggestion => !listedPaints.has(getIdentity(suggestion))),
+    suggestions: suggestions.filter(suggestion => !listedKeys.has(suggestion.paintKey)),
   }));
 }

@@ -1,7 +1,6 @@
 import { getDataRecords, isCompleteLayout } from '../../documents/inventory/inventoryLayout';
 import { readInventoryRecord } from '../../documents/inventory/readInventoryRecord';
 import { type InventoryDocument, parseInventoryFile } from '../../documents/inventoryImport';
-import { loadCatalog, loadCatalogSearch } from '../../domain/catalog/catalog';
 import { sumBy } from '../../domain/collections';
 import { createCatalogLookup } from '../../domain/imports/catalogLookup';
 import type { ImportPlan, InventoryReview } from '../../domain/imports/importPlan';
@@ -54,7 +53,7 @@ export async function reviewInventory(
   const lookUpCatalog =
     isComplete || rows.some(row => row.fields.swatchHex !== null)
       ? null
-      : createCatalogLookup(await loadCatalog(), await loadCatalogSearch());
+      : await createCatalogLookup();
   const reviewedRows = await mapInTimeSlices(
     rows,
     row =>
@@ -64,11 +63,12 @@ export async function reviewInventory(
   return { rows: removeListedSuggestions(reviewedRows), problems };
 }
 
-/** Changes and deletes no existing bottle. Returns the number of bottles added. */
+/** Changes and deletes no existing bottle. Returns the number added. Aborting rolls back. */
 export function importInventory(
   { repository }: ServiceContext,
   onProgress: ProgressListener,
   additions: ImportPlan['additions'],
+  signal?: AbortSignal,
 ): Promise<number> {
   const bottles = [...additions.values()].map(candidate => candidate.fields);
   const batches = Array.from({ length: Math.ceil(bottles.length / ROWS_PER_BATCH) }, (_, index) =>
@@ -77,6 +77,7 @@ export function importInventory(
   return repository.runTransaction(async store => {
     const results = await mapInTimeSlices(batches, batch => ensureBottles(store, batch), {
       onProgress,
+      signal,
     });
     return sumBy(results, result => result.addedBottles.length);
   });
