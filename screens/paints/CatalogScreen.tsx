@@ -45,7 +45,7 @@ export default function CatalogScreen({ navigation, route }: ScreenProps<'Catalo
     <StateMessage
       icon={SearchX}
       title="No paints found"
-      message="The catalog has no product codes and no paints newer than 2022."
+      message="Search by name, as the catalog has no product codes."
     >
       {filter.brand !== '' && (
         <Button label="Search all brands" onPress={() => setFilter(EMPTY_CATALOG_FILTER)} />
@@ -68,7 +68,7 @@ export default function CatalogScreen({ navigation, route }: ScreenProps<'Catalo
           query={queryText}
           onChangeQuery={setQueryText}
         />
-        <CatalogFilterPills filter={filter} onChange={setFilter} />
+        <CatalogFilterPills filter={filter} isCompact={isSearching} onChange={setFilter} />
       </View>
       <QueryContent query={resultsQuery}>
         {({ paints, inventory }) => (

@@ -7,6 +7,7 @@ import { formatCount } from '../../domain/text';
 
 interface Props<Item> extends Pick<
   ComponentProps<typeof VirtualList>,
+  | 'drawDistance'
   | 'hasTabBar'
   | 'scrollResetKey'
   | 'ListHeaderComponent'

@@ -1,8 +1,8 @@
-import { addBottle, addScheme, buildRecipe } from '../../test/builders';
+import { addBottle, addScheme, buildBottle, buildRecipe } from '../../test/builders';
 import { createTestContext, readRows } from '../../test/testContext';
 import { formatMix } from '../../domain/recipeLines';
 import { findSchemeDetail } from '../schemes/schemes';
-import { deleteBottle, listBottles, replaceBottleInLayers, saveBottle } from './bottles';
+import { addPaints, deleteBottle, listBottles, replaceBottleInLayers, saveBottle } from './bottles';
 
 let context, black, white, scheme, layers;
 
@@ -99,5 +99,27 @@ describe('replaceBottleInLayers', () => {
     });
 
     expect(await findSchemeDetail(context, other.scheme.id)).toEqual(other);
+  });
+});
+
+describe('addPaints', () => {
+  it('returns a bottle for each paint, in order', async () => {
+    const paints = [buildBottle({ name: 'Zandri Dust' }), black];
+
+    const bottles = await addPaints(context, { paints, status: 'owned' });
+
+    expect(bottles.map(bottle => bottle.name)).toEqual(['Zandri Dust', 'Black']);
+  });
+
+  it('leaves an existing bottle unchanged', async () => {
+    await addPaints(context, { paints: [{ ...black, swatchHex: '#202020' }], status: 'wishlist' });
+
+    expect(await listBottles(context)).toEqual([black, white]);
+  });
+
+  it('gives a wishlist paint a quantity of 0', async () => {
+    const bottles = await addPaints(context, { paints: [buildBottle()], status: 'wishlist' });
+
+    expect(bottles).toMatchObject([{ status: 'wishlist', quantity: 0 }]);
   });
 });

@@ -6,6 +6,7 @@ import VirtualList from '../../../components/VirtualList';
 import { CATALOG_CAVEAT, type CatalogPaint } from '../../../domain/catalog/catalog';
 import { type CatalogFilter, filterCatalog } from '../../../domain/catalog/catalogFilter';
 import type { InventoryLookup } from '../../../domain/inventory';
+import { getDrawDistance } from '../drawDistance';
 import CatalogRow from './CatalogRow';
 import type { CatalogSelection } from './useCatalogSelection';
 
@@ -35,6 +36,7 @@ export default function CatalogList({
   return (
     <VirtualList
       data={paints}
+      drawDistance={getDrawDistance(query)}
       scrollResetKey={[query, filter.brand, filter.range].join()}
       keyExtractor={paint => paint.paintKey}
       renderItem={({ item }) => (
@@ -46,7 +48,7 @@ export default function CatalogList({
         />
       )}
       ListHeaderComponent={
-        paints.length > 0 ? (
+        query === '' ? (
           <View className="flex-row items-center">
             <Typography variant="detail" className="flex-1 py-1">
               {CATALOG_CAVEAT}
@@ -65,7 +67,7 @@ export default function CatalogList({
       ListEmptyComponent={emptyState}
       ListFooterComponent={
         <Typography variant="detail" className="pt-4 text-center">
-          Data by miniature-paints and Miniature Painter Pro.
+          {CATALOG_CAVEAT} Data by miniature-paints and Miniature Painter Pro.
         </Typography>
       }
     />

@@ -13,6 +13,7 @@ import type { Section } from '../../../domain/inventory';
 import { type ChoicePurpose, selectPaintChoices } from '../../../domain/paintChoices';
 import { useBottleSearch } from '../../../hooks/useBottleSearch';
 import { useAddPaints, useCatalogResultsQuery } from '../../../hooks/useCatalog';
+import { getDrawDistance } from '../drawDistance';
 import SectionedList from '../SectionedList';
 import CatalogHeading, { type AddedStatus } from './CatalogHeading';
 
@@ -70,6 +71,7 @@ export default function ChoiceList({
   return (
     <SectionedList
       sections={sections}
+      drawDistance={getDrawDistance(query)}
       scrollResetKey={query}
       getKey={choice => ('id' in choice ? choice.id : choice.paintKey)}
       renderHeading={({ key, title }) =>

@@ -4,7 +4,6 @@ import Button from '../../../components/Button';
 import Footer from '../../../components/Footer';
 import ListRow from '../../../components/ListRow';
 import PaintRow from '../../../components/PaintRow';
-import Tag from '../../../components/Tag';
 import Typography from '../../../components/Typography';
 import type { Bottle } from '../../../domain/bottle';
 import type { BottleUsage } from '../../../domain/inventory';
@@ -52,11 +51,10 @@ export default function DeleteWarning({ bottle, usages, onMarkEmpty, onDelete }:
       />
       <Footer>
         {replacement && (
-          <PaintRow
-            paint={replacement}
-            trailing={<Tag label="Replacement" tone="accent" />}
-            hasDivider={false}
-          />
+          <View>
+            <Typography variant="overline">Replacement</Typography>
+            <PaintRow paint={replacement} hasDivider={false} />
+          </View>
         )}
         <View className="flex-row flex-wrap gap-2">
           {bottle.status !== 'empty' && (

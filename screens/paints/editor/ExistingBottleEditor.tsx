@@ -14,6 +14,7 @@ import type { StackNavigation } from '../../../navigation/types';
 import BottleFormFields from './BottleFormFields';
 import DeleteBottleSheet from './DeleteBottleSheet';
 import FindMixButton from './FindMixButton';
+import SwatchBanner from './SwatchBanner';
 import { useBottleForm } from './useBottleForm';
 
 interface Props {
@@ -57,6 +58,7 @@ export default function ExistingBottleEditor({ bottle }: Props) {
         <Button label="Save" variant="text" onPress={saveAndLeave} />
       </TopBar>
       <ScrollContent>
+        <SwatchBanner form={form} />
         <BottleFormFields
           form={form}
           isNew={false}

@@ -1,11 +1,8 @@
-import Blend from 'lucide-react-native/icons/blend';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import Button from '../../../components/Button';
-import { getCoverage } from '../../../domain/bottle';
-import { parseHex } from '../../../domain/hex';
 import FindMixSheet from '../../mixes/FindMixSheet';
-import type { BottleForm } from './useBottleForm';
+import { type BottleForm, useFormSwatch } from './useBottleForm';
 
 interface Props {
   bottleId: string;
@@ -13,19 +10,21 @@ interface Props {
 }
 
 /** Looks for a mix of the other bottles that comes near the swatch in the form. */
-export default function FindMixButton({ bottleId, form: { control } }: Props) {
-  const [swatchText, paintType, finish] = useWatch({
-    control,
-    name: ['swatchHex', 'paintType', 'finish'],
-  });
+export default function FindMixButton({ bottleId, form }: Props) {
+  const { hex, coverage } = useFormSwatch(form);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button label="Find a mix" icon={Blend} variant="secondary" onPress={() => setIsOpen(true)} />
+      <Button
+        label="Find a mix"
+        icon={FlaskConical}
+        variant="secondary"
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <FindMixSheet
-          initialTargetHex={parseHex(swatchText ?? '')}
-          coverage={getCoverage({ paintType, finish })}
+          initialTargetHex={hex}
+          coverage={coverage}
           excludedBottleId={bottleId}
           onClose={() => setIsOpen(false)}
         />

@@ -1,33 +1,32 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
 import ColorField from '../../../components/ColorField';
 import Notice from '../../../components/Notice';
 import Typography from '../../../components/Typography';
-import { getCoverage } from '../../../domain/bottle';
-import { parseHex, raiseDarkChannels } from '../../../domain/hex';
-import type { BottleForm } from './useBottleForm';
+import { raiseDarkChannels } from '../../../domain/hex';
+import { type BottleForm, useFormSwatch } from './useBottleForm';
 
 interface Props {
   form: BottleForm;
 }
 
-export default function SwatchField({ form: { control } }: Props) {
+export default function SwatchField({ form }: Props) {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
-  } = useController({ control, name: 'swatchHex' });
-  const [paintType, finish] = useWatch({ control, name: ['paintType', 'finish'] });
-  const hex = parseHex(value ?? '');
+  } = useController({ control: form.control, name: 'swatchHex' });
+  const { hex, coverage } = useFormSwatch(form);
   const raisedHex = hex && raiseDarkChannels(hex);
 
   return (
     <View className="gap-2">
       <ColorField
+        ref={ref}
         label="Swatch"
         text={value ?? ''}
         onChangeText={text => onChange(text.trim() === '' ? null : text)}
-        coverage={getCoverage({ paintType, finish })}
+        coverage={coverage}
         error={error?.message}
       />
       {value === null && (

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
-import { useForm } from 'react-hook-form';
-import type { BottleFields } from '../../../domain/bottle';
+import { useForm, useWatch } from 'react-hook-form';
+import { type BottleFields, getCoverage } from '../../../domain/bottle';
+import { parseHex } from '../../../domain/hex';
 import { createBottleFormSchema } from '../../../domain/inventory';
 import { useInventoryLookupQuery } from '../../../hooks/useBottles';
 
@@ -31,3 +32,12 @@ export function useBottleForm(bottleId: string, initialFields: Partial<BottleFie
 }
 
 export type BottleForm = ReturnType<typeof useBottleForm>;
+
+/** The swatch as the form shows it now. `hex` is null while its text is empty or invalid. */
+export function useFormSwatch({ control }: BottleForm) {
+  const [swatchText, paintType, finish] = useWatch({
+    control,
+    name: ['swatchHex', 'paintType', 'finish'],
+  });
+  return { hex: parseHex(swatchText ?? ''), coverage: getCoverage({ paintType, finish }) };
+}

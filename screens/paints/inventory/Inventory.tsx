@@ -13,6 +13,7 @@ import {
 } from '../../../domain/inventory';
 import { useBottleSearch } from '../../../hooks/useBottleSearch';
 import type { StackNavigation } from '../../../navigation/types';
+import { getDrawDistance } from '../drawDistance';
 import SectionedList from '../SectionedList';
 import BottleRow from './BottleRow';
 import InventoryToolbar from './InventoryToolbar';
@@ -68,6 +69,7 @@ export default function Inventory({ bottles }: Props) {
       <SectionedList
         hasTabBar
         sections={sections}
+        drawDistance={getDrawDistance(query)}
         scrollResetKey={[query, status, brand.key].join()}
         getKey={bottle => bottle.id}
         renderRow={bottle => (
