@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { addPhoto } from './steps/photos';
 import {
   addMiniature,
   chooseMenuItem,
@@ -9,7 +10,7 @@ import {
   goBack,
   waitForDeskWrites,
 } from './steps/projects';
-import { addLayer, createScheme, getLayerCards } from './steps/schemes';
+import { addLayer, createScheme, getLayerCards, openScheme } from './steps/schemes';
 import { countTaps } from './steps/taps';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/preview';
@@ -39,6 +40,19 @@ test('desk mode finishes a 20-step scheme in 20 taps', async ({ page }) => {
 
   await expect(getVisibleText(page, '20 of 20 done')).toBeVisible();
   expect(tapCount).toBe(stepCount);
+});
+
+test('desk mode shows the test photo of the step’s layer', async ({ page }) => {
+  await openApp(page, { hasSampleData: true });
+  await openScheme(page, 'Crimson cloaks');
+  await getLayerCards(page).nth(3).click();
+  await addPhoto(page, { kind: 'Test', caption: 'On a spare cloak' });
+  await goBack(page, 2);
+  await page.getByRole('tab', { name: 'Projects' }).click();
+
+  await getButton(page, 'Paint Gate Wardens').click();
+
+  await expect(page.getByRole('img', { name: /On a spare cloak$/ })).toBeVisible();
 });
 
 test.describe('desk mode opened from a project card', () => {

@@ -1,3 +1,4 @@
+import { listPhotoFiles } from './steps/photos';
 import {
   addMiniature,
   chooseMenuItem,
@@ -117,22 +118,17 @@ test.describe('with sample data', () => {
   });
 
   test('deleting a project says what goes, and removes its photo files', async ({ page }) => {
-    const listPhotoFiles = () =>
-      page.evaluate(() => {
-        const { files } = window.ferrulePreview.platform;
-        return files.listDirectory(`${files.documentDirectory}/photos`);
-      });
     await openCard(page, 'Marsh Goblins');
     await chooseMenuItem(page, 'Project actions', 'Delete project');
     await expect(page.getByRole('dialog')).toContainText(
       '1 miniature, 1 unit, 8 brush steps, 2 photos and its Handbook ticks',
     );
-    expect(await listPhotoFiles()).toHaveLength(2);
+    expect(await listPhotoFiles(page)).toHaveLength(2);
 
     await getButton(page, 'Delete project').click();
 
     await expect(getCard(page, 'Crimson Watch')).toBeVisible();
     await expect(getCard(page, 'Marsh Goblins')).toBeHidden();
-    await expect.poll(listPhotoFiles).toEqual([]);
+    await expect.poll(() => listPhotoFiles(page)).toEqual([]);
   });
 });
