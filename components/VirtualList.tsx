@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useContentPadding } from '../theme/layout';
+import VirtualListCell from './VirtualListCell';
 
 // FlashList otherwise anchors the visible row, which hides rows that a filter adds above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -25,6 +26,7 @@ export default function VirtualList<Item>({
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={VirtualListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={useContentPadding(hasTabBar)}

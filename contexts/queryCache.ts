@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, notifyManager } from '@tanstack/react-query';
 import type { TableName } from '../domain/entities';
 
 const RECIPE_TABLES = ['bottles', 'schemes', 'layers', 'ingredients', 'additives'] as const;
@@ -21,6 +21,8 @@ export type QueryScope = keyof typeof TABLES_BY_SCOPE;
 
 /** Data changes only through commits, so it never expires, and nothing depends on a network. */
 export function createQueryClient(): QueryClient {
+  // The default is a timer, which delays an optimistic update until after the tap's frame.
+  notifyManager.setScheduler(callback => queueMicrotask(callback));
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: Infinity },
