@@ -75,6 +75,14 @@ describe('substituteBottle', () => {
     expect(formatMix(mix)).toBe('4 Blue + 2 Bone + 3 Water');
   });
 
+  it('keeps the ratio of substitutes for an unmeasured additive', () => {
+    const recipe = buildRecipe([], { additives: [{ bottle: red, label: '', parts: null }] });
+
+    const mix = substituteBottle(recipe, red.id, buildIngredients([blue, 2], [bone, 1]));
+
+    expect(formatMix(mix)).toBe('2 Blue + 1 Bone');
+  });
+
   it('merges a substitute that the mix already has', () => {
     const mix = substituteBottle(
       buildRecipe([

@@ -70,19 +70,25 @@ export function substituteBottle<Source extends Identified>(
   const substituteParts = sumParts(substitutes);
   const replacedParts = sumParts([...mix.ingredients, ...mix.additives].filter(isReplaced));
   const factor = substitutes.length > 1 ? getWholeNumberFactor(replacedParts, substituteParts) : 1;
-  const substituteRows = <Row extends { bottle: Source | null; parts: number | null }>(
-    rows: Row[],
-  ): Row[] =>
-    rows.flatMap(row =>
-      isReplaced(row)
-        ? substitutes.map(({ bottle, parts }) =>
-            multiplyParts({ ...row, bottle }, (factor * parts) / substituteParts),
-          )
-        : [multiplyParts(row, factor)],
+
+  function substituteRow<Row extends { bottle: Source | null; parts: number | null }>(
+    row: Row,
+  ): Row[] {
+    if (!isReplaced(row)) {
+      return [multiplyParts(row, factor)];
+    }
+    // An unmeasured row takes the parts of several substitutes, or their ratio would be lost.
+    if (row.parts === null && substitutes.length > 1) {
+      return substitutes.map(substitute => ({ ...row, ...substitute }));
+    }
+    return substitutes.map(({ bottle, parts }) =>
+      multiplyParts({ ...row, bottle }, (factor * parts) / substituteParts),
     );
+  }
+
   return normalizeParts({
-    ingredients: mergeIngredients(substituteRows(mix.ingredients)),
-    additives: substituteRows(mix.additives),
+    ingredients: mergeIngredients(mix.ingredients.flatMap(substituteRow)),
+    additives: mix.additives.flatMap(substituteRow),
   });
 }
 

@@ -1,15 +1,17 @@
 import fc from 'fast-check';
-import { toHex, toRgb } from './hex';
+import { hexArbitrary } from '../test/arbitraries';
+import { toRgb } from './hex';
 import { createTestStrip, predictMix } from './mixing';
 
 const mix = (...rows) => predictMix(rows.map(([hex, parts]) => ({ hex, parts })));
 
-const channel = fc.integer({ min: 0, max: 255 });
-const hexColor = fc.tuple(channel, channel, channel).map(toHex);
-const mixRows = fc.array(fc.record({ hex: hexColor, parts: fc.integer({ min: 1, max: 100 }) }), {
-  minLength: 1,
-  maxLength: 6,
-});
+const mixRows = fc.array(
+  fc.record({ hex: hexArbitrary, parts: fc.integer({ min: 1, max: 100 }) }),
+  {
+    minLength: 1,
+    maxLength: 6,
+  },
+);
 
 describe('predictMix', () => {
   it.each([
@@ -35,7 +37,7 @@ describe('predictMix', () => {
 
   it('returns a single distinct swatch unchanged, in upper case', () => {
     fc.assert(
-      fc.property(hexColor, hex => {
+      fc.property(hexArbitrary, hex => {
         expect(mix([hex.toLowerCase(), 1], [hex, 2])).toBe(hex);
       }),
     );
@@ -83,7 +85,7 @@ describe('createTestStrip', () => {
 
   it('starts at exactly A and ends at exactly B', () => {
     fc.assert(
-      fc.property(hexColor, hexColor, (hexA, hexB) => {
+      fc.property(hexArbitrary, hexArbitrary, (hexA, hexB) => {
         const steps = createTestStrip(hexA, hexB);
         expect([steps[0].hex, steps[10].hex]).toEqual([hexA, hexB]);
       }),
