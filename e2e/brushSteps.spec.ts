@@ -117,3 +117,16 @@ test('adding models says that ticked steps reopen, and reopens them', async ({ p
 
   await expect(getStep(page, 'Wash · Cloak')).toContainText('10 of 12 models');
 });
+
+test('ticking the last step suggests Done and leaves the choice to the painter', async ({
+  page,
+}) => {
+  await getStep(page, 'Highlight · Cloak').click();
+  await getStep(page, 'Basecoat · Trim').click();
+  await expect(getVisibleText(page, '5 of 5')).toBeVisible();
+  await expect(getButton(page, 'Status: Painting')).toBeVisible();
+
+  await getButton(page, 'Mark done').click();
+
+  await expect(getButton(page, 'Status: Done')).toBeVisible();
+});

@@ -7,20 +7,17 @@ import { hasStepsToPaint } from '../../../domain/miniature';
 import type { MiniatureDetail } from '../../../domain/miniatureDetail';
 import { isRecordedStep } from '../../../domain/paintedRecord';
 import type { StackNavigation } from '../../../navigation/types';
-import MiniatureStatusSuggestion from './MiniatureStatusSuggestion';
 
 interface Props {
   detail: MiniatureDetail;
 }
 
-/** The suggestion is here because above the list it would move the rows between two ticks. */
 export default function MiniatureFooter({ detail }: Props) {
   const navigation = useNavigation<StackNavigation>();
   const { miniature, steps, progress } = detail;
   const routeParams = { miniatureId: miniature.id };
   return (
     <Footer>
-      <MiniatureStatusSuggestion detail={detail} />
       {hasStepsToPaint(miniature.status, progress) ? (
         <Button
           label={steps.some(isRecordedStep) ? 'Continue painting' : 'Start painting'}

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useCallback, useState } from 'react';
+import { View } from 'react-native';
 import Button from '../../../components/Button';
 import Typography from '../../../components/Typography';
 import VirtualList from '../../../components/VirtualList';
@@ -8,6 +9,7 @@ import type { MiniatureDetail } from '../../../domain/miniatureDetail';
 import { useAddTypedStep } from '../../../hooks/useBrushSteps';
 import { useSetModelsDone } from '../../../hooks/useStepProgress';
 import TextFormSheet from '../TextFormSheet';
+import MiniatureStatusSuggestion from './MiniatureStatusSuggestion';
 import StepRow from './StepRow';
 import TypedStepMenu from './TypedStepMenu';
 
@@ -16,7 +18,8 @@ interface Props {
   header: ReactElement;
 }
 
-export default function StepList({ detail: { miniature, steps }, header }: Props) {
+export default function StepList({ detail, header }: Props) {
+  const { miniature, steps } = detail;
   const { id: miniatureId, modelCount, status } = miniature;
   const setModelsDone = useSetModelsDone(miniature);
   const addTypedStep = useAddTypedStep();
@@ -52,13 +55,16 @@ export default function StepList({ detail: { miniature, steps }, header }: Props
         }
         ListFooterComponent={
           status === 'done' ? null : (
-            <Button
-              label="Add a step"
-              icon={Plus}
-              variant="dashed"
-              onPress={() => setIsAdding(true)}
-              className="mt-3"
-            />
+            // Above the list, the suggestion would move the rows between two ticks.
+            <View className="gap-3 pt-3">
+              <MiniatureStatusSuggestion detail={detail} />
+              <Button
+                label="Add a step"
+                icon={Plus}
+                variant="dashed"
+                onPress={() => setIsAdding(true)}
+              />
+            </View>
           )
         }
       />

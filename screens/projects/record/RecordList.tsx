@@ -25,7 +25,7 @@ export default function RecordList({ detail }: Props) {
         <StateMessage
           icon={ScrollText}
           title="Nothing painted yet"
-          message="Tick a brush step and its recipe is kept here with the date, however the scheme changes later."
+          message="Tick a brush step and its recipe is kept here with the date, even if the scheme changes."
         />
       </ScrollContent>
     );
