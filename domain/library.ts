@@ -47,5 +47,7 @@ export function appendBatch<Name extends TableName>(
   library: Library,
   { tableName, rows }: RowBatch<Name>,
 ): void {
-  library[tableName].push(...rows);
+  for (const row of rows) {
+    library[tableName].push(row);
+  }
 }

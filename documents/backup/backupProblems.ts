@@ -16,8 +16,8 @@ export type BackupProblem = keyof typeof PROBLEM_MESSAGES;
 export class InvalidBackupError extends UserFacingError {
   readonly problem: BackupProblem;
 
-  constructor(problem: BackupProblem) {
-    super(`${PROBLEM_MESSAGES[problem]} Nothing was changed.`);
+  constructor(problem: BackupProblem, consequence = 'Nothing was changed.') {
+    super(`${PROBLEM_MESSAGES[problem]} ${consequence}`);
     this.problem = problem;
   }
 }

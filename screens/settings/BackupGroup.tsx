@@ -31,10 +31,14 @@ export default function BackupGroup({ lastBackupAt, backupFlow }: Props) {
       <SettingsRow
         icon={ArchiveRestore}
         title="Restore a backup"
-        subtitle="Review it before it replaces anything"
+        subtitle={
+          backupFlow.isPending
+            ? 'Available once the backup ends'
+            : 'Review it before it replaces anything'
+        }
         hasDivider={false}
         isBusy={restoreFlow.step.name === 'picking'}
-        onPress={restoreFlow.start}
+        onPress={backupFlow.isPending ? undefined : restoreFlow.start}
       />
       <RestoreSheet flow={restoreFlow} currentCounts={countsQuery.data} />
     </SettingsGroup>

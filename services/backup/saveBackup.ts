@@ -4,6 +4,7 @@ import {
   hasExactNames,
   validateEntries,
 } from '../../documents/backup/archiveEntries';
+import { InvalidBackupError } from '../../documents/backup/backupProblems';
 import { type FileDigest, MANIFEST_NAME, formatManifest } from '../../documents/backup/manifest';
 import { getRecordFileName, parseRecordFile } from '../../documents/backup/recordFiles';
 import { UserFacingError } from '../../domain/errors';
@@ -119,6 +120,10 @@ export async function saveBackup(
       throw new UserFacingError('The backup was saved, but Ferrule couldn’t note its date.');
     });
     return { outcome, missingPhotoCount };
+  } catch (error) {
+    throw error instanceof InvalidBackupError
+      ? new InvalidBackupError(error.problem, 'It was not saved.')
+      : error;
   } finally {
     await tryRemovePath(platform.files, directory);
   }
