@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type licenses from '../../assets/licenses.json';
-import Sheet from '../../components/Sheet';
 import ScrollContent from '../../components/ScrollContent';
+import Sheet from '../../components/Sheet';
 import Typography from '../../components/Typography';
 import { joinDetails } from '../../domain/text';
 
@@ -16,11 +16,14 @@ export default function LicenseSheet({ license: { license, text, packages }, onC
   return (
     <Sheet title={license} onClose={onClose}>
       <ScrollContent>
-        {text.split('\n\n').map((paragraph, index) => (
-          <Typography key={index} variant="detail" color="body">
-            {paragraph}
-          </Typography>
-        ))}
+        {/* Focusable, so that a keyboard can scroll the sheet. */}
+        <View tabIndex={0} className="gap-4">
+          {text.split('\n\n').map((paragraph, index) => (
+            <Typography key={index} variant="detail" color="body">
+              {paragraph}
+            </Typography>
+          ))}
+        </View>
         <Typography role="heading" variant="overline">
           Applies to
         </Typography>

@@ -18,7 +18,7 @@ export default function SettingsRow({ isBusy = false, ...rowProps }: Props) {
         isBusy ? (
           <ActivityIndicator aria-hidden color={colors.accent} />
         ) : (
-          <Icon source={ChevronRight} color="muted" size={18} />
+          rowProps.onPress && <Icon source={ChevronRight} color="muted" size={18} />
         )
       }
     />
