@@ -17,9 +17,9 @@ export interface CsvTable {
 }
 
 /** Returns how many of `cells` are known column names. Zero means that they are not a header. */
-export type HeaderScorer = (cells: readonly string[]) => number;
+type HeaderScorer = (cells: readonly string[]) => number;
 
-export const MAX_ROW_COUNT = 20_000;
+const MAX_ROW_COUNT = 20_000;
 const MAX_BLANK_ROW_COUNT = 2 * MAX_ROW_COUNT;
 const MAX_COLUMN_COUNT = 1024;
 const MAX_HEADER_INDEX = 20;
