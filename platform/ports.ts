@@ -60,6 +60,8 @@ export interface FilePickerPort {
   pickFile(options: { targetPath: string; maxBytes: number }): Promise<FilePickResult>;
   /** Asks where to save a copy of the file, suggesting its current name. */
   saveFile(options: { path: string; mimeType: string }): Promise<'saved' | 'cancelled'>;
+  /** Removes the copies that an interrupted `pickFile` left. */
+  removeTemporaryFiles(): Promise<void>;
 }
 
 /** Dimensions in points. */
@@ -72,6 +74,8 @@ export interface PageLayout {
 export interface PdfPort {
   /** Applies `page` itself, so `html` must have no `@page` rule. */
   renderPdf(options: { html: string; page: PageLayout; targetPath: string }): Promise<void>;
+  /** Removes the files that an interrupted `renderPdf` left. */
+  removeTemporaryFiles(): Promise<void>;
 }
 
 export interface SharePort {

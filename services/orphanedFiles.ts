@@ -3,7 +3,7 @@ import { PHOTO_DIRECTORY } from '../domain/photo';
 import type { ServiceContext } from './context';
 import { isAbandonedDatabase, isUnreadableDatabase } from './databaseFiles';
 import { getPhotoPath, removePhotoFiles } from './photos/photoFiles';
-import { getTemporaryRoot, tryRemovePath } from './temporaryFiles';
+import { getTemporaryRoot, removeAdapterTemporaryFiles, tryRemovePath } from './temporaryFiles';
 
 /** Holds the repository's lock throughout, so that no restore can start to use one of the files. */
 export function removeUnreferencedPhotoFiles(
@@ -25,13 +25,13 @@ export function removeUnreferencedPhotoFiles(
  * concurrently: they name new files with `createId`, so those sort after `launchId` and are skipped.
  */
 export async function sweepOrphanedFiles(context: ServiceContext): Promise<void> {
-  const { databases, files, photoPicker } = context.platform;
+  const { databases, files } = context.platform;
   const launchId = createId();
   const listEarlierNames = async (directory: string) =>
     (await files.listDirectory(directory)).filter(name => name < launchId);
 
-  // The picker names its own files, so this comes first, before a photo can have been picked.
-  await photoPicker.removeTemporaryFiles();
+  // Adapters name their own files, so this comes first, before an action can have created one.
+  await removeAdapterTemporaryFiles(context.platform);
 
   const temporaryRoot = getTemporaryRoot(files);
   for (const name of await listEarlierNames(temporaryRoot)) {

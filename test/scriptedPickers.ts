@@ -63,6 +63,8 @@ export function createScriptedFilePicker(files: MemoryFileSystem): ScriptedFileP
       if (picker.nextSave === 'saved') picker.savedFiles.push(file);
       return picker.nextSave;
     },
+
+    removeTemporaryFiles: () => Promise.resolve(),
   };
   return picker;
 }

@@ -43,6 +43,7 @@ export function createTestPlatform(): TestPlatform {
         files.writeBytes(options.targetPath, Buffer.from('%PDF-1.4\n%%EOF\n'));
         platform.pdf.renderedDocuments.push(options);
       },
+      removeTemporaryFiles: () => Promise.resolve(),
     },
     share: {
       sharedFiles: [],

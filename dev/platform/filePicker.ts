@@ -14,4 +14,7 @@ export const filePicker: FilePickerPort = {
     await downloadFile(await readFile(path));
     return 'saved';
   },
+
+  // Every file is written directly to its `targetPath`.
+  removeTemporaryFiles: () => Promise.resolve(),
 };

@@ -9,4 +9,7 @@ export const pdf: PdfPort = {
     if (!response.ok) throw new Error(`${PDF_ENDPOINT} returned status ${response.status}`);
     await writeFile(targetPath, await response.blob());
   },
+
+  // Every file is written directly to its `targetPath`.
+  removeTemporaryFiles: () => Promise.resolve(),
 };

@@ -85,6 +85,32 @@ describe('pickFile', () => {
   });
 });
 
+describe('removeTemporaryFiles', () => {
+  function writeFile(directory, name) {
+    mkdirSync(directory, { recursive: true });
+    writeFileSync(`${directory}/${name}`, 'content');
+  }
+
+  test("removes the library's copy", async () => {
+    writeFile(`${cacheDirectory}/unique directory`, 'picked-file');
+    await filePicker.removeTemporaryFiles();
+    expect(readdirSync(cacheDirectory)).toEqual([]);
+  });
+
+  test('removes the copy that iOS made', async () => {
+    writeFile(`${temporaryDirectory}/app.ferrule.studio-Inbox`, 'backup.zip');
+    await filePicker.removeTemporaryFiles();
+    expect(readdirSync(temporaryDirectory)).toEqual([]);
+  });
+
+  test('keeps the other entries of cacheDirectory', async () => {
+    writeFile(`${cacheDirectory}/ferrule`, 'export.csv');
+    writeFile(cacheDirectory, 'photo.jpg');
+    await filePicker.removeTemporaryFiles();
+    expect(readdirSync(cacheDirectory)).toEqual(['ferrule', 'photo.jpg']);
+  });
+});
+
 describe.each([
   { system: 'android', openDialog: native.saveDocument },
   { system: 'ios', openDialog: native.writeDocuments },

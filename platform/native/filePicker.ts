@@ -8,10 +8,12 @@ import {
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import type { FilePickerPort } from '../ports';
-import { fileSystem } from './fileSystem';
+import { fileSystem, removeTemporaryFilesMatching } from './fileSystem';
 import { decodeFileUri, encodeFileUri } from './fileUri';
 
 const LOCAL_COPY_NAME = 'picked-file';
+/** Where iOS puts its own copy of a picked file, until `keepLocalCopy` moves it. */
+const INBOX_NAME_PATTERN = /-Inbox$/;
 
 /** Resolves to null on a cancel, which the library reports as a rejection. */
 async function catchCancel<Result>(request: Promise<Result>): Promise<Result | null> {
@@ -85,5 +87,15 @@ export const filePicker: FilePickerPort = {
       throw new Error(`File could not be saved: ${error}`);
     }
     return 'saved';
+  },
+
+  async removeTemporaryFiles() {
+    for (const name of await fileSystem.listDirectory(fileSystem.cacheDirectory)) {
+      const directory = `${fileSystem.cacheDirectory}/${name}`;
+      if ((await fileSystem.getFileSize(`${directory}/${LOCAL_COPY_NAME}`)) !== null) {
+        await fileSystem.removePath(directory);
+      }
+    }
+    await removeTemporaryFilesMatching(INBOX_NAME_PATTERN);
   },
 };

@@ -88,6 +88,12 @@ test('removes the partial file of a failed render', async () => {
   expect(readdirSync(temporaryDirectory)).toEqual([]);
 });
 
+test('removeTemporaryFiles removes the file of an interrupted render', async () => {
+  writeOutput({ fileName: 'ferrule-pdf-1' });
+  await pdf.removeTemporaryFiles();
+  expect(readdirSync(temporaryDirectory)).toEqual([]);
+});
+
 describe('when the library never answers', () => {
   beforeEach(() => {
     convert.mockReturnValueOnce(new Promise(() => undefined));

@@ -39,6 +39,10 @@ async function generateWithTimeout(options: HtmlToPdf.PDFOptions): Promise<HtmlT
   }
 }
 
+function removeTemporaryFiles(): Promise<void> {
+  return removeTemporaryFilesMatching(new RegExp(`^${TEMPORARY_NAME_PREFIX}`));
+}
+
 async function writePdf(html: string, page: PageLayout, targetPath: string): Promise<void> {
   try {
     const { filePath } = await generateWithTimeout(buildOptions(html, page));
@@ -49,7 +53,7 @@ async function writePdf(html: string, page: PageLayout, targetPath: string): Pro
     }
     await fileSystem.moveFile(filePath, targetPath);
   } catch (error) {
-    await removeTemporaryFilesMatching(new RegExp(`^${TEMPORARY_NAME_PREFIX}`));
+    await removeTemporaryFiles();
     throw error;
   }
 }
@@ -63,4 +67,6 @@ export const pdf: PdfPort = {
     queueTail = render.catch(() => undefined);
     return render;
   },
+
+  removeTemporaryFiles,
 };

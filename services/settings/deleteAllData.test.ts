@@ -32,6 +32,12 @@ test('removes photos, cached exports and picker files', async () => {
   expect(platform.files.listAllFiles()).toEqual([]);
 });
 
+test.each(['filePicker', 'pdf'])('removes the temporary files of the %s port', async portName => {
+  const removeTemporaryFiles = jest.spyOn(platform[portName], 'removeTemporaryFiles');
+  await deleteAllData(context);
+  expect(removeTemporaryFiles).toHaveBeenCalled();
+});
+
 test('removes an unreadable database that was kept', async () => {
   await corruptDatabase(platform);
   await resetUnreadableDatabase(platform);

@@ -6,18 +6,18 @@ import type { ServiceContext } from '../context';
 import { removeSecondaryDatabases } from '../databaseFiles';
 import { replaceLibrary } from '../library';
 import { getPhotoPath } from '../photos/photoFiles';
-import { getTemporaryRoot } from '../temporaryFiles';
+import { getTemporaryRoot, removeAdapterTemporaryFiles } from '../temporaryFiles';
 
 /** Deletes every row and resets the settings, then removes every file that the app has made. */
 export async function deleteAllData({ repository, platform }: ServiceContext): Promise<void> {
-  const { databases, files, photoPicker } = platform;
+  const { databases, files } = platform;
   await repository.runTransaction(store =>
     replaceLibrary(store, { ...createEmptyLibrary(), settings: [DEFAULT_SETTINGS] }),
   );
   const removals = await Promise.allSettled([
     files.removePath(getPhotoPath(files, PHOTO_DIRECTORY)),
     files.removePath(getTemporaryRoot(files)),
-    photoPicker.removeTemporaryFiles(),
+    removeAdapterTemporaryFiles(platform),
     removeSecondaryDatabases(databases),
   ]);
   if (removals.some(({ status }) => status === 'rejected')) {
