@@ -8,7 +8,7 @@ import {
 } from '../test/csvFiles';
 import { findShiftedLayout } from './inventory/detectLayout';
 import { createInventoryExport } from './inventoryExport';
-import { parseInventoryFile, readInventory } from './inventoryImport';
+import { parseInventoryFile, parseInventoryList, readInventory } from './inventoryImport';
 
 const readLines = (...lines) => readInventory(encodeLines(...lines));
 const bottlesArbitrary = fc.array(bottleFieldsArbitrary, { minLength: 1 });
@@ -90,6 +90,8 @@ describe('a painter’s spreadsheet', () => {
     ['mixed line ends', '\rName,Brand,Quantity\r\n"Red, dark",Acme,2\n'],
     ['an unknown column', 'Name,Drawer,Brand,Quantity,\n"Red, dark",7,Acme,2,'],
     ['a code fence', '```csv\nName,Brand,Quantity\n"Red, dark",Acme,2\n```'],
+    ['Markdown syntax', '| Name | Brand | Quantity |\n|---|:-:|--:|\n| Red, dark | Acme | 2 |'],
+    ['a repeated header', 'Name,Brand,Quantity\n"Red, dark",Acme,2\nName,Brand,Quantity'],
   ])('gives the same result with %s', (_, text) => {
     expect(readLines(text)).toEqual(expected);
   });
@@ -107,6 +109,11 @@ describe('a painter’s spreadsheet', () => {
     ['Name,Colour', 'Moss,green', { swatchHex: null }],
     ['Name,Color code', 'Moss,110023', { code: '110023', swatchHex: null }],
     ['Brand,Colour', 'Acme,Moss Green', { name: 'Moss Green' }],
+    ['Brand,Colour', 'Acme,Black', { name: 'Black' }],
+    ['Paint #,Paint', 'XF-1,Black', { code: 'XF-1', name: 'Black' }],
+    ['No.,Name', '70.950,Black', { code: '70.950' }],
+    ['#,Name', '1,Black', { code: '' }],
+    ['Name,Hex #', 'Moss,1e5500', { swatchHex: '#1E5500' }],
   ])('maps the columns %s by the values %s', (header, row, fields) => {
     expect(readLines(header, row).rows).toMatchObject([fields]);
   });
@@ -120,12 +127,20 @@ describe('a painter’s spreadsheet', () => {
   it.each([
     ['Red, dark,1', 'more cells'],
     ['Total,1', 'row of totals'],
+    ['Total paints,1', 'row of totals'],
+    ['VALLEJO,', 'brand heading'],
     [`${'x'.repeat(161)},1`, 'at most 160 characters'],
   ])('skips only the unreadable row (%#)', (row, cause) => {
     expect(readLines('Name,Quantity', 'Moss,1', row)).toMatchObject({
       rows: [{ name: 'Moss' }],
       problems: [{ line: 3, message: expect.stringContaining(cause) }],
     });
+  });
+});
+
+describe('a pasted list', () => {
+  it.each(['[ ] Moss', '- [x] Moss', '☐ Moss'])('loses the checkbox of %j', text => {
+    expect(parseInventoryList(text).table.records[0].cells[0]).toBe('Moss');
   });
 });
 

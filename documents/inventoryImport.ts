@@ -25,7 +25,8 @@ export interface InventoryContent {
   problems: { line: number | null; message: string }[];
 }
 
-const LIST_MARKER_PATTERN = /^ *([-*•]|\d+[.)]) +/gm;
+/** A bullet, a number or a checkbox, or two of them as in "- [x] ". */
+const LIST_MARKER_PATTERN = /^ *(([-*•☐☑]|\d+[.)]|\[[ xX]\]) +){1,2}/gm;
 /** "2x Nuln Oil" or "Nuln Oil x2". A capital X is left alone: X2 is a Tamiya code. */
 const COUNTED_NAME_PATTERN = /^(?:(\d+) ?[x×] )?(.*?)(?: [x×] ?(\d+))?$/s;
 
@@ -43,7 +44,7 @@ function splitCounts(table: CsvTable): CsvTable {
   const records = table.records.map(({ line, cells }) => {
     const [, prefixCount, name = '', suffixCount] =
       COUNTED_NAME_PATTERN.exec(cells.filter(Boolean).join(', ')) ?? [];
-    return { line, cells: [name, prefixCount ?? suffixCount ?? '1'] };
+    return { line, cells: [name, prefixCount ?? suffixCount ?? ''] };
   });
   return { ...table, records, columnCount: 2 };
 }

@@ -16,7 +16,7 @@ export interface Cell {
 }
 
 const MAX_EXCERPT_LENGTH = 40;
-const PLACEHOLDER_PATTERN = /^([-–—?]*|n\/?a|none)$/i;
+const PLACEHOLDER_PATTERN = /^([-–—?]*|#?n\/?a|none|tbd|unknown)$/i;
 const EXPONENT_PATTERN = /^\d([.,]\d+)?e[+-]?\d+$/i;
 /** What a spreadsheet makes of 000000, 008000 or 0012E4: 0, 8000 and 1.20E+05. */
 const CONVERTED_HEX_PATTERN = /^(0|[1-9]\d{0,4}|\d{7,}|[\d.,]+e[+-]\d+)$/i;

@@ -9,7 +9,7 @@ export interface CsvRecord {
 }
 
 export interface CsvTable {
-  /** Excludes blank rows, and any title rows above the header. */
+  /** Excludes blank rows, title rows above the header, and repetitions of the header. */
   records: CsvRecord[];
   /** Whether the first record was recognized as a header. */
   hasHeader: boolean;
@@ -24,8 +24,8 @@ const MAX_BLANK_ROW_COUNT = 2 * MAX_ROW_COUNT;
 const MAX_COLUMN_COUNT = 1024;
 const MAX_HEADER_INDEX = 20;
 const DELIMITERS = [',', ';', '\t', '|'];
-/** Surrounds a table that was copied from a chat or a Markdown note. */
-const CODE_FENCE_PATTERN = /^```\w*$/;
+/** A blank row, or the code fence or header rule of a Markdown table. */
+const BLANK_ROW_PATTERN = /^(```\w*|[-:\s]*)$/;
 
 /** Papa Parse reads a quote as content unless it directly follows the delimiter. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
@@ -54,11 +54,10 @@ function parseRecords(text: string, delimiter: string, maxCount: number) {
       if (errors.length > 0) {
         malformedLine ??= line;
       }
-      const isCodeFence = data.length === 1 && CODE_FENCE_PATTERN.test(content);
-      if (content.trim() !== '' && !isCodeFence) {
-        records.push({ line, cells: data.slice(0, MAX_COLUMN_COUNT).map(cell => cell.trim()) });
-      } else {
+      if (BLANK_ROW_PATTERN.test(content)) {
         blankRowCount += 1;
+      } else {
+        records.push({ line, cells: data.slice(0, MAX_COLUMN_COUNT).map(cell => cell.trim()) });
       }
       line += 1 + countLineBreaks(content);
       if (isAtLimit()) {
@@ -94,6 +93,13 @@ function detectDialect(text: string, scoreHeader: HeaderScorer) {
   );
 }
 
+/** A sheet with one block for each brand repeats its header above every block. */
+function removeRepeatedHeaders(records: CsvRecord[], header: CsvRecord): CsvRecord[] {
+  return records.filter(
+    record => record === header || header.cells.some((name, index) => record.cells[index] !== name),
+  );
+}
+
 /** Throws a UserFacingError if `text` is empty, has unbalanced quotes or exceeds MAX_ROW_COUNT. */
 export function parseCsvTable(text: string, scoreHeader: HeaderScorer): CsvTable {
   const normalizedText = text.replace(/\r\n?/g, '\n');
@@ -123,7 +129,7 @@ export function parseCsvTable(text: string, scoreHeader: HeaderScorer): CsvTable
     throw new UserFacingError('This file is empty. Export it again, or choose another.');
   }
   return {
-    records: records.slice(headerIndex),
+    records: hasHeader ? removeRepeatedHeaders(records.slice(headerIndex), firstRecord) : records,
     hasHeader,
     columnCount: Math.max(cellCount, hasHeader ? firstRecord.cells.length : 0),
   };

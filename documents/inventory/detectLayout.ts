@@ -1,7 +1,7 @@
-import { CATALOG_BRANDS, normalizeBrandName } from '../../domain/catalog/brands';
+import { isCatalogBrand } from '../../domain/catalog/brands';
 import { getComparisonKey } from '../../domain/imports/comparisonKey';
 import type { CsvTable } from '../csv/csvTable';
-import { HEADER_RULES, hasHexValues, hasQuantityValues } from './headerRules';
+import { HEADER_RULES, hasCodeValues, hasHexValues, hasQuantityValues } from './headerRules';
 import {
   type InventoryField,
   type InventoryLayout,
@@ -23,15 +23,17 @@ interface ColumnRule {
 
 const MAX_COLUMN_NAME_LENGTH = 60;
 const LIST_HEADER_PATTERN = /^(name|paints?|paintname)$/;
-/** 70.950, XF-1, AK11001, 09037. */
-const CODE_PATTERN = /^(\d+[.-]\d{2,}|[a-z]{1,4}[ -]?\d+|\d{4,})$/i;
+const NUMBER_SUFFIX_PATTERN = /(#|\bno\.)$/i;
 
 const hasLetter = (value: string) => /\p{L}/u.test(value);
-const isBrandName = (value: string) => CATALOG_BRANDS.includes(normalizeBrandName(value));
 
-/** Drops a remark in parentheses, as in "Quantity (bottles)". */
+/** Drops a remark in parentheses, as in "Quantity (bottles)". "Item #" is "Item number". */
 function getHeaderKey(cell: string): string {
-  return getComparisonKey(cell.slice(0, MAX_COLUMN_NAME_LENGTH).replace(/\(.*\)/, ''));
+  const columnName = cell
+    .slice(0, MAX_COLUMN_NAME_LENGTH)
+    .replace(/\(.*\)/, '')
+    .trim();
+  return getComparisonKey(columnName.replace(NUMBER_SUFFIX_PATTERN, 'number'));
 }
 
 const RULES_WITH_HEADER = HEADER_RULES.map<ColumnRule>(({ field, pattern, acceptsValues }) => ({
@@ -41,12 +43,9 @@ const RULES_WITH_HEADER = HEADER_RULES.map<ColumnRule>(({ field, pattern, accept
 }));
 
 const RULES_WITHOUT_HEADER: readonly ColumnRule[] = [
-  { field: 'brand', acceptsColumn: ({ values }) => isTrueForMost(values, isBrandName) },
+  { field: 'brand', acceptsColumn: ({ values }) => isTrueForMost(values, isCatalogBrand) },
   { field: 'swatchHex', acceptsColumn: ({ values }) => hasHexValues(values) },
-  {
-    field: 'code',
-    acceptsColumn: ({ values }) => isTrueForMost(values, value => CODE_PATTERN.test(value)),
-  },
+  { field: 'code', acceptsColumn: ({ values }) => hasCodeValues(values) },
   { field: 'quantity', acceptsColumn: ({ values }) => hasQuantityValues(values) },
   { field: 'name', acceptsColumn: ({ values }) => values.some(hasLetter) },
   { field: 'range', acceptsColumn: ({ values }) => values.some(hasLetter) },
@@ -113,8 +112,8 @@ export function findLayoutProblem(table: CsvTable, layout: InventoryLayout): str
   const describeShift = (finding: string) =>
     `${finding}, so the header may be shifted against the rows. Check which column holds what.`;
 
-  if (isTrueForMost(names, isBrandName)) {
-    return describeShift(`The name column holds brands such as “${names.find(isBrandName)}”`);
+  if (isTrueForMost(names, isCatalogBrand)) {
+    return describeShift(`The name column holds brands such as “${names.find(isCatalogBrand)}”`);
   }
   if (names.length > 0 && !names.some(hasLetter)) {
     return describeShift('The name column holds only numbers or symbols');

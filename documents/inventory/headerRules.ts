@@ -12,6 +12,13 @@ interface HeaderRule {
   acceptsValues?: (values: string[]) => boolean;
 }
 
+/** 70.950, XF-1, AK11001, 09037. */
+const CODE_PATTERN = /^(\d+[.-]\d{2,}|[a-z]{1,4}[ -]?\d+|\d{4,})$/i;
+
+export function hasCodeValues(values: string[]): boolean {
+  return isTrueForMost(values, value => CODE_PATTERN.test(value));
+}
+
 /** Six-digit product codes are also valid hex, so some value must have a "#" or a letter. */
 export function hasHexValues(values: string[]): boolean {
   return (
@@ -24,10 +31,14 @@ export function hasQuantityValues(values: string[]): boolean {
   return isTrueForMost(values, value => !Number.isNaN(parseQuantity(value)));
 }
 
+function hasDistinctValues(values: string[]): boolean {
+  return new Set(values).size > values.length / 2;
+}
+
 /** Unlike color families such as "red" or "red, orange", paint names are long and rarely repeat. */
 function hasPaintNameValues(values: string[]): boolean {
   return (
-    new Set(values).size > values.length / 2 &&
+    hasDistinctValues(values) &&
     isTrueForMost(values, value => value.includes(' ') && !value.includes(','))
   );
 }
@@ -42,13 +53,20 @@ const COLOR_PATTERN = /^(paint)?(colors?|farbe|couleur|colore)$/;
 
 /** In order of priority. A field takes one column, and a column one field. */
 export const HEADER_RULES: readonly HeaderRule[] = [
-  { field: 'swatchHex', pattern: /^(swatch|(swatch|color|rgb)?hex(code|color|colorcode|value)?)$/ },
+  {
+    field: 'swatchHex',
+    pattern: /^(swatch|(swatch|color|rgb)?hex(code|color|colorcode|number|value)?)$/,
+  },
   {
     field: 'swatchHex',
     pattern: COLOR_PATTERN,
     acceptsValues: values => isTrueForMost(values, value => /^#?[\da-f]+$/i.test(value)),
   },
-  { field: 'swatchHex', pattern: /^(colorcode|rgb|html)$/, acceptsValues: hasHexValues },
+  {
+    field: 'swatchHex',
+    pattern: /^(colorcode|colornumber|rgb|html)$/,
+    acceptsValues: hasHexValues,
+  },
 
   { field: 'name', pattern: /^(paint|color|product|item|bottle)name$|^nameofpaint$/ },
   { field: 'name', pattern: /^(name|nom|nombre|nome|naam|nazwa|farbname|bezeichnung)$/ },
@@ -56,6 +74,7 @@ export const HEADER_RULES: readonly HeaderRule[] = [
   { field: 'name', pattern: /^(product|item|title)$/ },
   { field: 'name', pattern: COLOR_PATTERN, acceptsValues: hasPaintNameValues },
   { field: 'name', pattern: /^description$/ },
+  { field: 'name', pattern: /^(color|farbe|couleur|colore)$/, acceptsValues: hasDistinctValues },
 
   { field: 'brand', pattern: /^(paint)?(brand|manufacturer|maker?|company|mfr|mfg)(name)?$/ },
   { field: 'brand', pattern: /^(vendor|marke|hersteller|marque|marca|merk)$/ },
@@ -72,8 +91,12 @@ export const HEADER_RULES: readonly HeaderRule[] = [
   { field: 'range', pattern: TYPE_PATTERN },
   { field: 'paintType', pattern: TYPE_PATTERN },
 
-  { field: 'code', pattern: /^(paint|product|color|item)?(code|sku|ref|reference)$/ },
-  { field: 'code', pattern: /^(paint|product|color|item|part|catalog|ref)(number|no|id)$/ },
+  {
+    field: 'code',
+    pattern: /^(paint|product|color|item)?(code|sku|ref|reference)(number|no|id)?$/,
+  },
+  { field: 'code', pattern: /^(paint|product|color|item|part|catalog)(number|no|id)$/ },
+  { field: 'code', pattern: /^(artikel)?(number|nummer|nr)$/, acceptsValues: hasCodeValues },
 
   { field: 'finish', pattern: /^(paint)?finish$/ },
   { field: 'finish', pattern: /^sheen$/, acceptsValues: createKeywordTest(FINISH_KEYWORDS) },

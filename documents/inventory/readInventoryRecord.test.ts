@@ -16,6 +16,7 @@ describe('a swatch', () => {
     ['000000', '#000000'],
     ['#123', '#112233'],
     ['n/a', null],
+    ['#N/A', null],
   ])('written as %j is %j', (text, expected) => {
     expect(readCells({ swatchHex: text }).fields.swatchHex).toBe(expected);
   });
@@ -55,12 +56,16 @@ describe('stock', () => {
     [{ quantity: '0,5' }, 1, 'low'],
     [{ quantity: '½' }, 1, 'low'],
     [{ quantity: 'Half' }, 1, 'low'],
+    [{ quantity: '50%' }, 1, 'low'],
+    [{ quantity: '90%' }, 1, 'owned'],
     [{ quantity: '1.5' }, 2, 'owned'],
     [{ quantity: '1 1/2' }, 2, 'owned'],
     [{ quantity: '2½' }, 3, 'owned'],
     [{ quantity: 'x3' }, 3, 'owned'],
     [{ quantity: '1.2E+01' }, 12, 'owned'],
     [{ status: 'Running low' }, 1, 'low'],
+    [{ status: 'Unopened' }, 1, 'owned'],
+    [{ status: '✓' }, 1, 'owned'],
     [{ status: 'To buy' }, 0, 'wishlist'],
     [{ status: 'Owned', quantity: '0' }, 0, 'owned'],
     [{ isOwned: 'x' }, 1, 'owned'],

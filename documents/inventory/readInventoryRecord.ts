@@ -1,5 +1,5 @@
 import type { PaintType } from '../../domain/bottle';
-import { normalizeBrandName } from '../../domain/catalog/brands';
+import { isCatalogBrand, normalizeBrandName } from '../../domain/catalog/brands';
 import { derivePaintTraits } from '../../domain/catalog/paintTraits';
 import { UserFacingError } from '../../domain/errors';
 import { getComparisonKey } from '../../domain/imports/comparisonKey';
@@ -16,7 +16,7 @@ import {
 } from './inventoryLayout';
 import { readStock } from './stockCells';
 
-const TOTAL_LABEL_PATTERN = /^((grand |sub)?totals?|sum):?$/i;
+const TOTAL_LABEL_PATTERN = /^((grand |sub)?totals?( paints| bottles| pots)?|sum):?$/i;
 
 function assertNotTotalRow({ cells }: CsvRecord): void {
   if (
@@ -24,6 +24,13 @@ function assertNotTotalRow({ cells }: CsvRecord): void {
     cells.filter(cell => /\p{L}/u.test(cell)).length === 1
   ) {
     throw new UserFacingError('This is a row of totals, not a paint.');
+  }
+}
+
+function assertNotBrandHeading({ cells }: CsvRecord): void {
+  const [value, ...otherValues] = cells.filter(Boolean);
+  if (value && otherValues.length === 0 && isCatalogBrand(value)) {
+    throw new UserFacingError('This is a brand heading, not a paint.');
   }
 }
 
@@ -53,6 +60,7 @@ function readRow(record: CsvRecord, layout: InventoryLayout): ImportRow {
   assertNoExtraCells(record, fields.length);
   assertNotTruncated(record, layout);
   assertNotTotalRow(record);
+  assertNotBrandHeading(record);
   const getCell = (field: InventoryField): Cell => ({
     columnName: COLUMN_NAMES[field],
     text: record.cells[fields.indexOf(field)] ?? '',

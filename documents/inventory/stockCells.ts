@@ -12,15 +12,23 @@ import { removeTextMarker } from '../csv/textMarker';
 const QUANTITY_AFFIX_PATTERN = /^[x×] ?| ?([x×]|bottles?|pots?)$/i;
 /** "1/2" or "1 1/2". A numerator or denominator above 4 is more likely a date. */
 const FRACTION_PATTERN = /^(?:(\d+) +)?([1-3])[/⁄]([2-4])$/;
+const PERCENTAGE_PATTERN = /^(\d{1,3}) ?%$/;
 const CHECK_MARK_PATTERN = /^[x✓✔☑✅]\uFE0F?$/i;
 
-/** Reads "2", "x2", "0,5", "1 1/2", "½" and "half". Returns NaN for anything else. */
+/** In bottles. */
+const MAX_LOW_AMOUNT = 0.5;
+
+/** Reads "2", "x2", "0,5", "1 1/2", "½", "half" and "50%". Returns NaN for anything else. */
 export function parseQuantity(text: string): number {
   const amount = removeTextMarker(text)
     .replace(QUANTITY_AFFIX_PATTERN, '')
     .replace(/^half$/i, '1/2')
     .replace(/[¼½¾]/, fraction => ` ${fraction.normalize('NFKD')}`)
     .trim();
+  const percentage = PERCENTAGE_PATTERN.exec(amount)?.[1];
+  if (percentage) {
+    return Number(percentage) / 100;
+  }
   const [, whole = 0, numerator, denominator] = FRACTION_PATTERN.exec(amount) ?? [];
   return numerator
     ? Number(whole) + Number(numerator) / Number(denominator)
@@ -39,14 +47,14 @@ function readAmount(cell: Cell): number | null {
 }
 
 function readStatus(cell: Cell): BottleStatus | null {
+  if (CHECK_MARK_PATTERN.test(cell.text)) {
+    return 'owned';
+  }
   return isPlaceholder(cell.text) ? null : readKeyword(cell, STATUS_KEYWORDS);
 }
 
 /** A checklist cell holds a check mark, a yes or no, a number of bottles, or nothing. */
 function readOwnership(cell: Cell): { status?: BottleStatus | null; amount?: number | null } {
-  if (CHECK_MARK_PATTERN.test(cell.text)) {
-    return {};
-  }
   if (!Number.isNaN(parseQuantity(cell.text))) {
     return { amount: readAmount(cell) };
   }
@@ -59,10 +67,10 @@ function getStatusForAmount(amount: number): BottleStatus {
   if (amount === 0) {
     return 'empty';
   }
-  return amount < 1 ? 'low' : 'owned';
+  return amount <= MAX_LOW_AMOUNT ? 'low' : 'owned';
 }
 
-/** A started bottle counts as one, and is low if it is the only one. A stated status wins. */
+/** A partial bottle counts as one. A stated status overrides the one derived from the amount. */
 export function readStock(cells: {
   quantity: Cell;
   status: Cell;

@@ -44,3 +44,7 @@ const BRANDS_BY_ALIAS_KEY = new Map(
 export function normalizeBrandName(brand: string): string {
   return BRANDS_BY_ALIAS_KEY.get(getAliasKey(brand)) ?? brand;
 }
+
+export function isCatalogBrand(text: string): boolean {
+  return BRANDS_BY_ALIAS_KEY.has(getAliasKey(text));
+}
