@@ -13,6 +13,7 @@ export function parseHex(text: string): string | null {
   return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`.toUpperCase();
 }
 
+/** `hex` must be "#RRGGBB", as `parseHex` returns it. */
 export function toRgb(hex: string): Rgb {
   const value = parseInt(hex.slice(1), 16);
   return [value >> 16, (value >> 8) & 0xff, value & 0xff];

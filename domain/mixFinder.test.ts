@@ -28,6 +28,14 @@ test('an empty inventory has no mixes', () => {
   expect(findMixes(RED, [])).toEqual([]);
 });
 
+test('an invalid target has no mixes', () => {
+  expect(findMixes('red', toBottles([RED]))).toEqual([]);
+});
+
+test('a target may have three digits', () => {
+  expect(findMixes('#f00', toBottles(['#0000FF', '#FF0000']))[0].hex).toBe('#FF0000');
+});
+
 test('a bottle of the target color comes first, alone', () => {
   const [best] = findMixes(RED, toBottles([ORANGE, RED, PLUM]));
 

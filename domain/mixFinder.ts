@@ -1,6 +1,6 @@
 import { uniqueBy } from './collections';
 import { type DistanceFunction, createDistanceFunction, findNearestByColor } from './colorDistance';
-import { type Rgb, toRgb } from './hex';
+import { type Rgb, parseHex, toRgb } from './hex';
 import { fromKsRatio, predictMix, toKsRatio } from './mixing';
 import { getGreatestCommonDivisor } from './numbers';
 
@@ -21,6 +21,7 @@ const PART_COST = 0.02;
 
 export interface BottleColor {
   id: string;
+  /** A stored swatch: "#RRGGBB". */
   hex: string;
 }
 
@@ -172,8 +173,12 @@ function selectDistinctMixes(rankedMixes: Row[][]): Row[][] {
   return selectedMixes;
 }
 
-/** A few different recipes for `targetHex`, best first, however far they are from it. */
-export function findMixes(targetHex: string, bottles: readonly BottleColor[]): FoundMix[] {
+/** A few different recipes for `target`, best first, however far they are from it. */
+export function findMixes(target: string, bottles: readonly BottleColor[]): FoundMix[] {
+  const targetHex = parseHex(target);
+  if (targetHex === null) {
+    return [];
+  }
   const candidates = selectCandidates(targetHex, bottles);
   const rankedMixes = searchMixes(candidates, createDistanceFunction(targetHex));
   return selectDistinctMixes(rankedMixes).flatMap(rows => {

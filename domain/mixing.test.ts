@@ -31,6 +31,14 @@ describe('predictMix', () => {
     expect(mix(['#FFFFFF', 1], [null, 1])).toBeNull();
   });
 
+  it('reads a hex of three digits, or without "#"', () => {
+    expect(mix(['#000', 1], ['ffffff', 1])).toBe('#070707');
+  });
+
+  it('returns null if a hex is invalid', () => {
+    expect(mix(['red', 1], ['#FFFFFF', 1])).toBeNull();
+  });
+
   it('ignores a row with zero parts, even without a swatch', () => {
     expect(mix(['#000000', 1], [null, 0])).toBe('#000000');
   });

@@ -1,5 +1,5 @@
 import { sumBy } from './collections';
-import { toHex, toRgb } from './hex';
+import { parseHex, toHex, toRgb } from './hex';
 import { clampNumber } from './numbers';
 
 export const ESTIMATE_CAVEAT = 'An estimate. Confirm on primed plastic.';
@@ -8,7 +8,7 @@ const MIN_REFLECTANCE = 0.001;
 const CHANNEL_INDEXES = [0, 1, 2] as const;
 const TEST_STRIP_PARTS = 10;
 
-export interface MixInput {
+interface MixInput {
   hex: string | null;
   parts: number;
 }
@@ -30,16 +30,18 @@ export function fromKsRatio(ksRatio: number): number {
 }
 
 function hasHex(row: MixInput): row is MixInput & { hex: string } {
-  return Boolean(row.hex);
+  return row.hex !== null;
 }
 
-/** Estimates the wet blend. Returns null if there is no paint, or one has no swatch. */
+/** Estimates the wet blend. Returns null if there is no paint, or one has no valid hex. */
 export function predictMix(inputs: readonly MixInput[]): string | null {
-  const rows = inputs.filter(row => row.parts > 0);
+  const rows = inputs
+    .filter(row => row.parts > 0)
+    .map(({ hex, parts }) => ({ hex: parseHex(hex ?? ''), parts }));
   if (!rows.every(hasHex)) {
     return null;
   }
-  const distinctHexes = [...new Set(rows.map(row => row.hex.toUpperCase()))];
+  const distinctHexes = [...new Set(rows.map(row => row.hex))];
   if (distinctHexes.length <= 1) {
     // Not computed, because MIN_REFLECTANCE would turn #000000 into #030303.
     return distinctHexes[0] ?? null;
