@@ -17,7 +17,7 @@ const PAINTS = [
   buildPaint('Retributor Armour', { brand: 'Citadel', range: 'Base' }),
   buildPaint('Eshin Grey', { brand: 'Citadel', range: 'Layer' }),
   buildPaint('Caledor Sky', { brand: 'Citadel', range: 'Base', swatchHex: '#366699' }),
-  buildPaint('Nuln Oil', { brand: 'Citadel', range: 'Shade' }),
+  buildPaint('Nuln Oil', { brand: 'Citadel', range: 'Shade', paintType: 'wash' }),
   buildPaint('Black', { brand: 'Vallejo', range: 'Model Color', code: '70.950' }),
   buildPaint('White', { brand: 'Vallejo', range: 'Model Color', code: '70951' }),
   buildPaint('Bonewhite', { brand: 'Vallejo', range: 'Game Color' }),
@@ -25,7 +25,8 @@ const PAINTS = [
   buildPaint('Gun Metal', { brand: 'Army Painter' }),
   buildPaint('Elven Armor', { brand: 'Army Painter' }),
   buildPaint('Olivgrün', { brand: 'AK Interactive', code: 'AK11310' }),
-  buildPaint('Gozreh Gray', { brand: 'Reaper' }),
+  buildPaint('Gozreh Gray', { brand: 'Reaper', code: '09037' }),
+  buildPaint('Weiß'),
   buildPaint('Красный лак'),
 ];
 
@@ -40,10 +41,15 @@ describe('matching', () => {
     ['prefixes', 'meph r', 'Mephiston Red'],
     ['any case', 'NULN', 'Nuln Oil'],
     ['a brand word', 'tamiya black', 'Flat Black'],
+    ['an abbreviated brand', 'gw nuln', 'Nuln Oil'],
+    ['the name of the manufacturer', 'games workshop nuln', 'Nuln Oil'],
+    ['a brand with its article', 'the army painter elven', 'Elven Armor'],
+    ['its type', 'citadel wash', 'Nuln Oil'],
     ['a range word', 'citadel shade', 'Nuln Oil'],
     ['the color of the swatch', 'blue', 'Caledor Sky'],
     ['a missing accent', 'olivgrun', 'Olivgrün'],
     ['an extra accent', 'méphiston', 'Mephiston Red'],
+    ['ss in place of ß', 'weiss', 'Weiß'],
     ['a straight apostrophe', "bugman's", "Bugman's Glow"],
     ['a curly apostrophe', 'bugman’s', "Bugman's Glow"],
     ['a missing apostrophe', 'bugmans glow', "Bugman's Glow"],
@@ -53,6 +59,7 @@ describe('matching', () => {
     ['a code without its hyphen', 'XF1', 'Flat Black'],
     ['a code with its hyphen', 'xf-1', 'Flat Black'],
     ['the digits of a code', '11310', 'Olivgrün'],
+    ['a code without its leading zero', '9037', 'Gozreh Gray'],
     ['a compound written apart', 'bone white', 'Bonewhite'],
     ['two words written together', 'gunmetal', 'Gun Metal'],
     ['a typo in each word', 'mephistom rde', 'Mephiston Red'],
@@ -85,6 +92,7 @@ describe('matching', () => {
   it.each([
     ['two typos in a word', 'mefiston'],
     ['a word that the paint lacks', 'vallejo nuln'],
+    ['one word of a brand alias', 'color nuln'],
     ['a code that differs by a digit', '70952'],
   ])('finds nothing for %s', (_, query) => {
     expect(search(query)).toEqual([]);

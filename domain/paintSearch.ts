@@ -19,8 +19,8 @@ function getNameScore({ foldedName, nameWordCount }: PaintDocument, foldedQuery:
 }
 
 /**
- * Searches names, codes, brands, ranges and the swatch's color in words. Words may come in any
- * order, and each may be a prefix or have one typo. Equal results keep the order of `paints`.
+ * Searches names, codes, brands, ranges, types and the swatch's color in words. Words may come in
+ * any order, and each may be a prefix or have one typo. Equal results keep the order of `paints`.
  *
  * Pass the `index` used for an earlier version of `paints` to index only the changed records.
  */

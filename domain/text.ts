@@ -8,6 +8,7 @@ export function foldText(text: string): string {
   const unaccented = NON_ASCII.test(text)
     ? text
         .replace(/[‘’ʼ´]/g, "'")
+        .replace(/[ßẞ]/g, 'ss')
         .normalize('NFKD')
         .replace(/([a-z])[\u0300-\u036f]+/gi, '$1')
     : text;

@@ -1,7 +1,7 @@
 import { splitWords } from '../search/searchTerms';
 
-/** Each catalog brand as painters say it, with the other names that it goes by. */
-const ALIASES_BY_BRAND = {
+/** Each catalog brand under its common name, with its aliases. */
+const ALIASES_BY_BRAND: Record<string, string[]> = {
   Citadel: ['Citadel Colour', 'Citadel Color', 'Citadel Classic', 'Games Workshop', 'GW'],
   Vallejo: ['Acrylicos Vallejo'],
   'Army Painter': ['The Army Painter', 'TAP'],
@@ -25,7 +25,7 @@ const ALIASES_BY_BRAND = {
   Revell: [],
   Tamiya: [],
   Warcolours: [],
-} satisfies Record<string, string[]>;
+};
 
 /** The brands most used on miniatures come first, and the rest alphabetically. */
 export const CATALOG_BRANDS = Object.keys(ALIASES_BY_BRAND);
@@ -47,4 +47,10 @@ export function normalizeBrandName(brand: string): string {
 
 export function isCatalogBrand(text: string): boolean {
   return BRANDS_BY_ALIAS_KEY.has(getAliasKey(text));
+}
+
+/** Every name of a catalog brand, given any one of them. Empty for an unknown brand. */
+export function listBrandAliases(brand: string): string[] {
+  const catalogBrand = BRANDS_BY_ALIAS_KEY.get(getAliasKey(brand));
+  return catalogBrand ? [catalogBrand, ...(ALIASES_BY_BRAND[catalogBrand] ?? [])] : [];
 }

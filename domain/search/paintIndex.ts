@@ -1,9 +1,11 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import type { Paint } from '../bottle';
+import { listBrandAliases } from '../catalog/brands';
 import { describeColor } from '../colorName';
 import { foldText } from '../text';
 import {
   joinAdjacentWords,
+  listAliasTerms,
   listCodeTerms,
   listSpellings,
   listTextTerms,
@@ -11,7 +13,7 @@ import {
 } from './searchTerms';
 
 export type SearchablePaint = Pick<Paint, 'name'> &
-  Partial<Pick<Paint, 'brand' | 'range' | 'code' | 'swatchHex'>>;
+  Partial<Pick<Paint, 'brand' | 'range' | 'code' | 'swatchHex' | 'paintType'>>;
 
 export interface PaintDocument {
   id: number;
@@ -26,7 +28,11 @@ const FIELDS = {
   name: { listTerms: listTextTerms, scores: { exact: 100, prefix: 97, typo: 10 } },
   code: { listTerms: listCodeTerms, scores: { exact: 100, prefix: 97, typo: 10 } },
   origin: { listTerms: listTextTerms, scores: { exact: 98, prefix: 96, typo: 8 } },
-  color: { listTerms: listTextTerms, scores: { exact: 95, prefix: 93, typo: 5 } },
+  description: { listTerms: listTextTerms, scores: { exact: 95, prefix: 93, typo: 5 } },
+  brandAliases: {
+    listTerms: (brand: string) => listBrandAliases(brand).flatMap(listAliasTerms),
+    scores: { exact: 90, prefix: 0, typo: 0 },
+  },
 };
 
 // A number that differs by one digit is another product, not a typo.
@@ -48,8 +54,9 @@ export class PaintIndex {
   private readonly postingsByTerm = new SearchableMap<PostingList[]>();
 
   /** Returns the existing document if a paint with the same text has been added. */
-  addPaint({ name, brand = '', range = '', code = '', swatchHex }: SearchablePaint): PaintDocument {
-    const text = `${name}\0${brand}\0${range}\0${code}\0${swatchHex}`;
+  addPaint(paint: SearchablePaint): PaintDocument {
+    const { name, brand = '', range = '', code = '', swatchHex, paintType } = paint;
+    const text = `${name}\0${brand}\0${range}\0${code}\0${swatchHex}\0${paintType}`;
     let document = this.documentsByText.get(text);
     if (!document) {
       const id = this.documentsByText.size;
@@ -59,7 +66,8 @@ export class PaintIndex {
       this.addField(id, 'name', name);
       this.addField(id, 'code', code);
       this.addField(id, 'origin', `${brand} ${range}`);
-      this.addField(id, 'color', swatchHex ? describeColor(swatchHex) : '');
+      this.addField(id, 'description', describePaint(paint));
+      this.addField(id, 'brandAliases', brand);
     }
     return document;
   }
@@ -104,6 +112,12 @@ export class PaintIndex {
       ...listTranspositions(term).flatMap(variant => this.postingsByTerm.get(variant) ?? []),
     ];
   }
+}
+
+/** "dark brown wash". Omits the paint types that would not narrow a search. */
+function describePaint({ swatchHex, paintType = 'other' }: SearchablePaint): string {
+  const color = swatchHex ? describeColor(swatchHex) : '';
+  return paintType === 'acrylic' || paintType === 'other' ? color : `${color} ${paintType}`;
 }
 
 function recordHits(bestScores: Uint8Array, postings: PostingList[], kind: HitKind): void {

@@ -37,10 +37,17 @@ export function listTextTerms(text: string): string[] {
   return [...words, ...joinAdjacentWords(words)].flatMap(listSpellings);
 }
 
-/** A code is also found without any of its punctuation, and by its digits alone. */
+/** Only joined words, so that "Citadel Color" does not make "color" find every Citadel paint. */
+export function listAliasTerms(alias: string): string[] {
+  const words = splitWords(alias);
+  return words.length === 1 ? words : joinAdjacentWords(words);
+}
+
+/** A code is also found without its punctuation, and by its digits with or without leading zeros. */
 export function listCodeTerms(code: string): string[] {
   const compactCode = splitWords(code).join('');
-  return [...listTextTerms(code), compactCode, compactCode.replace(/\D/g, '')].filter(Boolean);
+  const digits = compactCode.replace(/\D/g, '');
+  return [...listTextTerms(code), compactCode, digits, digits.replace(/^0+/, '')].filter(Boolean);
 }
 
 /** Each result has one pair of adjacent letters swapped. */
