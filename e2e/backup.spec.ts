@@ -1,13 +1,12 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { TABLE_NAMES } from '../domain/entities';
+import { getButton } from './steps/controls';
 import { executeSql, openSettings, pickBackup, saveBackup } from './steps/settings';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/preview';
 
 const RELEASED_BACKUP_PATH = 'test/fixtures/released/backup-v1.zip';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** Reads storage directly, so that the comparison does not rely on the code under test. */
 async function readStorage(page: Page) {

@@ -1,12 +1,6 @@
 import type { Page } from '@playwright/test';
-import {
-  addTypedStep,
-  chooseMenuItem,
-  getButton,
-  getVisibleText,
-  goBack,
-  openCard,
-} from './steps/projects';
+import { chooseMenuItem, getButton, getVisibleText, goBack } from './steps/controls';
+import { addTypedStep, openCard } from './steps/projects';
 import { addLayer, getLayerCards, saveLayer } from './steps/schemes';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/preview';

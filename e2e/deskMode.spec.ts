@@ -1,15 +1,7 @@
 import type { Page } from '@playwright/test';
+import { chooseMenuItem, getButton, getVisibleText, goBack } from './steps/controls';
 import { addPhoto } from './steps/photos';
-import {
-  addMiniature,
-  chooseMenuItem,
-  createProject,
-  getButton,
-  getCard,
-  getVisibleText,
-  goBack,
-  waitForDeskWrites,
-} from './steps/projects';
+import { addMiniature, createProject, getCard, waitForDeskWrites } from './steps/projects';
 import { addLayer, createScheme, getLayerCards, openScheme } from './steps/schemes';
 import { countTaps } from './steps/taps';
 import { expect, test } from './support/fixtures';

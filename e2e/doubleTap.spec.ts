@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { getButton, getField, goBack } from './steps/controls';
 import { getAddPhotoButton, getPhotoTiles, listPhotoFiles, pickPhoto } from './steps/photos';
 import { createProject } from './steps/projects';
 import { createScheme, draftLayer, getLayerCards } from './steps/schemes';
@@ -29,15 +30,15 @@ test.beforeEach(({ page }) => openApp(page));
 test('a double tap on Save adds one layer and leaves one screen', async ({ page }) => {
   await createScheme(page, 'Crimson cloaks');
   await draftLayer(page, { fields: { Area: 'Cloak' } });
-  await tapTwice(page.getByRole('button', { name: 'Save', exact: true }));
+  await tapTwice(getButton(page, 'Save'));
   await expect(getLayerCards(page)).toHaveCount(1);
 });
 
 test('a double tap on Create makes one project', async ({ page }) => {
-  await page.getByRole('button', { name: 'New project' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Crimson Watch');
-  await tapTwice(page.getByRole('button', { name: 'Create project' }));
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'New project').click();
+  await getField(page, 'Name').fill('Crimson Watch');
+  await tapTwice(getButton(page, 'Create project'));
+  await goBack(page);
   await expect(page.getByRole('button', { name: 'Crimson Watch' })).toHaveCount(1);
 });
 
@@ -64,7 +65,7 @@ test('a double tap on Add photo opens one picker', async ({ page }) => {
 test('a double tap on Save photo stores one photo', async ({ page }) => {
   await createProject(page, 'Crimson Watch');
   await pickPhoto(page);
-  await tapTwice(page.getByRole('button', { name: 'Save photo' }));
+  await tapTwice(getButton(page, 'Save photo'));
   await expect(getPhotoTiles(page)).toHaveCount(1);
   expect(await listPhotoFiles(page)).toHaveLength(1);
 });

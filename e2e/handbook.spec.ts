@@ -1,12 +1,12 @@
+import { goBack, openTab } from './steps/controls';
 import { createProject } from './steps/projects';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/preview';
 
 const CHECK_TEXT = 'One model is finished, including its base and varnish';
 
-const openHandbook = page => page.getByRole('tab', { name: 'Handbook' }).click();
+const openHandbook = page => openTab(page, 'Handbook');
 const openArticle = page => page.getByRole('button', { name: 'Paint a test model' }).click();
-const goBack = page => page.getByRole('button', { name: 'Back', exact: true }).click();
 const getCheck = page => page.getByRole('checkbox', { name: CHECK_TEXT });
 
 async function chooseProject(page, name) {

@@ -1,10 +1,8 @@
+import { getButton, getVisibleText, goBack } from './steps/controls';
 import { addBottle, openBottle } from './steps/paints';
 import {
   addMiniature,
   createProject,
-  getButton,
-  getVisibleText,
-  goBack,
   openCard,
   openProject,
   waitForDeskWrites,

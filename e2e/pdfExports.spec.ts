@@ -1,13 +1,13 @@
+import { chooseMenuItem, getButton, goBack } from './steps/controls';
 import { addBottle } from './steps/paints';
 import { addPhoto, getPhotoTiles } from './steps/photos';
-import { addMiniature, chooseMenuItem, createProject } from './steps/projects';
+import { addMiniature, createProject } from './steps/projects';
 import { addLayer, createScheme, getLayerCards, openScheme } from './steps/schemes';
 import { expect, test } from './support/fixtures';
 import { captureDownload, openApp, readPdfText } from './support/preview';
 
 const CAVEAT = 'An estimate. Confirm on primed plastic.';
 
-const goBack = page => page.getByRole('button', { name: 'Back', exact: true }).click();
 const openLayer = page => getLayerCards(page).getByText('Cloak').click();
 
 async function exportPdf(page, startExport) {
@@ -76,10 +76,10 @@ test.describe('with a painted unit', () => {
   });
 
   test('the as-painted card dates the frozen recipe', async ({ page }) => {
-    await page.getByRole('button', { name: 'View as painted' }).click();
+    await getButton(page, 'View as painted').click();
 
     const { name, text } = await exportPdf(page, () =>
-      page.getByRole('button', { name: 'Export paint card' }).click(),
+      getButton(page, 'Export paint card').click(),
     );
 
     expect(name).toBe('scouts-as-painted.pdf');
@@ -90,7 +90,7 @@ test.describe('with a painted unit', () => {
     await goBack(page);
 
     const { name, text, photoCount } = await exportPdf(page, () =>
-      page.getByRole('button', { name: 'Export PDF brief' }).click(),
+      getButton(page, 'Export PDF brief').click(),
     );
 
     expect(name).toBe('dune-patrol-brief.pdf');

@@ -1,3 +1,4 @@
+import { getButton, goBack } from './steps/controls';
 import {
   addPhoto,
   getAddPhotoButton,
@@ -11,7 +12,6 @@ import { addMiniature, createProject, openProject } from './steps/projects';
 import { expect, test } from './support/fixtures';
 import { openApp, pickFile, setPhotoAccessDenied } from './support/preview';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getViewer = page => page.getByRole('dialog', { name: 'Photo viewer' });
 
 test.beforeEach(async ({ page }) => {
@@ -133,7 +133,7 @@ test.describe('with two photos', () => {
     await getButton(page, 'Set as cover').click();
     await expect(getButton(page, 'Stop using as cover')).toBeVisible();
     await getButton(page, 'Close photo').click();
-    await getButton(page, 'Back').click();
+    await goBack(page);
 
     await expect(getButton(page, 'New project')).toBeVisible();
     await expect(page.getByRole('img', { name: /photo/ })).toHaveAccessibleName(

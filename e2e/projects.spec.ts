@@ -1,14 +1,6 @@
+import { chooseMenuItem, getButton, getVisibleText, goBack } from './steps/controls';
 import { listPhotoFiles } from './steps/photos';
-import {
-  addMiniature,
-  chooseMenuItem,
-  createProject,
-  getButton,
-  getCard,
-  getVisibleText,
-  goBack,
-  openCard,
-} from './steps/projects';
+import { addMiniature, createProject, getCard, openCard } from './steps/projects';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/preview';
 

@@ -2,6 +2,7 @@ import { type Page, expect } from '@playwright/test';
 import fc from 'fast-check';
 import { type Paint, formatPaintOrigin } from '../../domain/bottle';
 import { loadCatalog } from '../../domain/catalog/catalog';
+import { getButton } from './controls';
 import { startAddingPaints } from './paints';
 
 type PaintLabel = Pick<Paint, 'brand' | 'range' | 'name'>;
@@ -39,5 +40,5 @@ export async function addCatalogPaints(page: Page, paints: PaintLabel[]) {
     await getCatalogRow(page, paint).click();
   }
   await page.getByRole('button', { name: `Add ${paints.length} as owned` }).click();
-  await expect(page.getByRole('button', { name: 'Add paints' })).toBeVisible();
+  await expect(getButton(page, 'Add paints')).toBeVisible();
 }

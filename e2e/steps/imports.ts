@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { captureDownload, pickFile } from '../support/preview';
+import { getButton, openTab } from './controls';
 import { startAddingPaints } from './paints';
 
 /** From any tab. */
@@ -9,13 +10,13 @@ export async function openInventoryImport(page: Page) {
 
 /** From any tab. */
 export async function openSchemeImport(page: Page) {
-  await page.getByRole('tab', { name: 'Schemes' }).click();
+  await openTab(page, 'Schemes');
   await page.getByRole('button', { name: 'Import a scheme' }).click();
 }
 
 /** On either import screen. */
 export async function chooseCsvFile(page: Page, content: string | Buffer) {
-  await pickFile(page, () => page.getByRole('button', { name: 'Choose a CSV file' }).click(), {
+  await pickFile(page, () => getButton(page, 'Choose a CSV file').click(), {
     name: 'import.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(content),
@@ -32,7 +33,7 @@ export async function exportInventoryCsv(page: Page) {
 
 /** In the scheme editor. Returns the file's text. */
 export async function exportLayerCsv(page: Page) {
-  await page.getByRole('button', { name: 'Export', exact: true }).click();
+  await getButton(page, 'Export').click();
   const file = await captureDownload(page, () =>
     page.getByRole('button', { name: 'Layer CSV' }).click(),
   );

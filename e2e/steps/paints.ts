@@ -1,5 +1,6 @@
 import { type Page, expect } from '@playwright/test';
 import type { BottleFields } from '../../domain/bottle';
+import { chooseMenuItem, getButton, getButtonByTitle, getField, openTab } from './controls';
 
 const TEXT_FIELD_LABELS = {
   name: 'Name',
@@ -13,25 +14,24 @@ const TEXT_FIELD_LABELS = {
 const CHOICE_FIELD_LABELS = { paintType: 'Type', finish: 'Finish', status: 'Status' };
 
 export async function openPaintsTab(page: Page) {
-  await page.getByRole('tab', { name: 'Paints' }).click();
+  await openTab(page, 'Paints');
 }
 
 /** Starts on any tab. `title` is an entry of the "+" menu. */
 export async function startAddingPaints(page: Page, title: string) {
   await openPaintsTab(page);
-  await page.getByRole('button', { name: 'Add paints' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: title }).click();
+  await chooseMenuItem(page, 'Add paints', title);
 }
 
 /** A row of the Paints tab or of the paint chooser. */
 export function getBottleRow(page: Page, name: string) {
-  return page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
+  return getButtonByTitle(page, name);
 }
 
 export async function fillBottleForm(page: Page, fields: Partial<BottleFields>) {
   for (const [field, name] of Object.entries(TEXT_FIELD_LABELS)) {
     if (field in fields) {
-      await page.getByRole('textbox', { name, exact: true }).fill(String(fields[field] ?? ''));
+      await getField(page, name).fill(String(fields[field] ?? ''));
     }
   }
   for (const [field, name] of Object.entries(CHOICE_FIELD_LABELS)) {
@@ -43,8 +43,8 @@ export async function fillBottleForm(page: Page, fields: Partial<BottleFields>) 
 }
 
 export async function saveBottleForm(page: Page) {
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(page.getByRole('textbox', { name: 'Brand' })).toBeHidden();
+  await getButton(page, 'Save').click();
+  await expect(getField(page, 'Brand')).toBeHidden();
 }
 
 /** Starts on any tab and ends on the Paints tab. */

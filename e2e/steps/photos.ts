@@ -1,9 +1,9 @@
 import { type Locator, type Page, expect } from '@playwright/test';
 import sharp from 'sharp';
 import { pickFile } from '../support/preview';
+import { getButton, getField, selectOption } from './controls';
 
-export const getAddPhotoButton = (page: Page) =>
-  page.getByRole('button', { name: 'Add photo', exact: true });
+export const getAddPhotoButton = (page: Page) => getButton(page, 'Add photo');
 
 /** The strip's tiles, each named like "Test photo: caption". */
 export const getPhotoTiles = (page: Page) =>
@@ -18,10 +18,10 @@ export async function pickPhoto(page: Page, control: Locator = getAddPhotoButton
 
 /** In the "New photo" or "Edit photo" sheet. */
 export async function savePhotoForm(page: Page, { kind = '', caption = '' } = {}) {
-  if (kind) await page.getByRole('radio', { name: kind }).click();
-  await page.getByRole('textbox', { name: 'Caption' }).fill(caption);
-  await page.getByRole('button', { name: 'Save photo' }).click();
-  await expect(page.getByRole('textbox', { name: 'Caption' })).toBeHidden();
+  if (kind) await selectOption(page, kind);
+  await getField(page, 'Caption').fill(caption);
+  await getButton(page, 'Save photo').click();
+  await expect(getField(page, 'Caption')).toBeHidden();
 }
 
 /** Starts and ends on a screen with a photo strip. */

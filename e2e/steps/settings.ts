@@ -1,10 +1,11 @@
 import { type Page, expect } from '@playwright/test';
 import { DATABASE_NAME } from '../../services/databaseFiles';
 import { captureDownload, pickFile } from '../support/preview';
+import { getButton } from './controls';
 
 /** Starts on any tab. */
 export async function openSettings(page: Page) {
-  await page.getByRole('button', { name: 'Settings', exact: true }).click();
+  await getButton(page, 'Settings').click();
 }
 
 /** Starts in Settings. Returns the saved file, in the form that `pickBackup` takes. */
