@@ -1,3 +1,4 @@
+import { useCallback, useDeferredValue } from 'react';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import TopBar from '../../components/TopBar';
@@ -13,19 +14,22 @@ export default function MiniatureDetailScreen({
   route,
 }: ScreenProps<'MiniatureDetail'>) {
   const miniatureQuery = useMiniatureQuery(route.params.miniatureId);
-  const goBack = () => navigation.goBack();
+  // A tick renders its own row first. The rest of the screen follows.
+  const deferredDetail = useDeferredValue(miniatureQuery.data) ?? miniatureQuery.data;
+  const goBack = useCallback(() => navigation.goBack(), [navigation]);
   return (
     <Screen>
       <TopBar onBack={goBack}>
-        {miniatureQuery.data && (
-          <MiniatureActions detail={miniatureQuery.data} onDeleted={goBack} />
-        )}
+        {deferredDetail && <MiniatureActions detail={deferredDetail} onDeleted={goBack} />}
       </TopBar>
       <QueryContent query={miniatureQuery}>
         {detail => (
           <>
-            <StepList detail={detail} header={<MiniatureHeader detail={detail} />} />
-            {detail.steps.length > 0 && <MiniatureFooter detail={detail} />}
+            <StepList
+              detail={detail}
+              header={<MiniatureHeader detail={deferredDetail ?? detail} />}
+            />
+            {detail.steps.length > 0 && <MiniatureFooter detail={deferredDetail ?? detail} />}
           </>
         )}
       </QueryContent>

@@ -3,7 +3,7 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import Button from '../../../components/Button';
 import MenuButton from '../../../components/MenuButton';
 import { useFeedback } from '../../../contexts/FeedbackContext';
@@ -21,7 +21,7 @@ interface Props {
   onDeleted: () => void;
 }
 
-export default function MiniatureActions({ detail, onDeleted }: Props) {
+export default memo(function MiniatureActions({ detail, onDeleted }: Props) {
   const { miniature, progress } = detail;
   const { id: miniatureId, name, kind } = miniature;
   const navigation = useNavigation<StackNavigation>();
@@ -93,4 +93,4 @@ export default function MiniatureActions({ detail, onDeleted }: Props) {
       {openSheet === 'paintAnother' && <PaintAnotherSheet detail={detail} onClose={closeSheet} />}
     </>
   );
-}
+});

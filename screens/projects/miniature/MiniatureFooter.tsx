@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { memo } from 'react';
 import Button from '../../../components/Button';
 import Footer from '../../../components/Footer';
 import { hasStepsToPaint } from '../../../domain/miniature';
@@ -12,7 +13,7 @@ interface Props {
   detail: MiniatureDetail;
 }
 
-export default function MiniatureFooter({ detail }: Props) {
+export default memo(function MiniatureFooter({ detail }: Props) {
   const navigation = useNavigation<StackNavigation>();
   const { miniature, steps, progress } = detail;
   const routeParams = { miniatureId: miniature.id };
@@ -33,4 +34,4 @@ export default function MiniatureFooter({ detail }: Props) {
       )}
     </Footer>
   );
-}
+});

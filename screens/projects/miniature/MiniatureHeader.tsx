@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import GroupHeading from '../../../components/GroupHeading';
 import Tag from '../../../components/Tag';
@@ -19,7 +19,7 @@ interface Props {
   detail: MiniatureDetail;
 }
 
-export default function MiniatureHeader({ detail }: Props) {
+export default memo(function MiniatureHeader({ detail }: Props) {
   const { miniature, project, scheme, layers, progress, nextAction } = detail;
   const updateMiniature = useUpdateMiniature();
   // The header renders again for every tick, and the photos need not.
@@ -77,4 +77,4 @@ export default function MiniatureHeader({ detail }: Props) {
       />
     </View>
   );
-}
+});
