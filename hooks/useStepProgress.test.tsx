@@ -1,7 +1,7 @@
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { FeedbackProvider } from '../contexts/FeedbackContext';
 import { ServicesProvider } from '../contexts/ServicesContext';
-import { addUnitWithScheme, readSteps } from '../test/projectBuilders';
+import { addUnitWithScheme, editLayer, readSteps, tickStep } from '../test/projectBuilders';
 import { createTestContext } from '../test/testContext';
 import { createTestPlatform } from '../test/testPlatform';
 import { useMiniatureQuery } from './useMiniatures';
@@ -63,6 +63,18 @@ describe('useSetModelsDone', () => {
     unlockRepository();
 
     await waitFor(() => expect(getTicks()).toEqual([false, false, false]));
+  });
+
+  it('asks before discarding a recipe even if the tapped step predates the edit', async () => {
+    await act(() => tickStep(context, unit, 0));
+    await waitFor(() => expect(getTicks()).toContain(true));
+    const [staleStep] = result.current.steps;
+    await act(() => editLayer(context, staleStep.currentLayer, { coats: 2 }));
+
+    act(() => result.current.setModelsDone(staleStep, 0));
+
+    expect(await screen.findByText('Discard the recipe as painted?')).toBeTruthy();
+    await waitFor(() => expect(getTicks()).toEqual([true, false, false]));
   });
 
   it('writes every one of several ticks made at once', async () => {

@@ -16,14 +16,14 @@ import { useAction } from './useAction';
 import { getMiniatureQueryKey } from './useMiniatures';
 
 /** Applies the service's edit to the cached miniature first, and reloads it if the write fails. */
-function useOptimisticEdit<Input extends { miniatureId: string }>(
-  service: (context: ServiceContext, input: Input) => Promise<void>,
+function useOptimisticEdit<Input extends { miniatureId: string }, Result>(
+  service: (context: ServiceContext, input: Input) => Promise<Result>,
   createEdit: (detail: MiniatureDetail, input: NoInfer<Input>) => MiniatureEdit,
-): (input: Input) => void {
+): (input: Input, onSuccess?: (result: Result) => void) => void {
   const queryClient = useQueryClient();
   const { run } = useAction(service);
   return useCallback(
-    input => {
+    (input, onSuccess) => {
       const queryKey = getMiniatureQueryKey(input.miniatureId);
       // A read that is in flight predates this edit, and would overwrite it.
       void queryClient.cancelQueries({ queryKey });
@@ -31,7 +31,7 @@ function useOptimisticEdit<Input extends { miniatureId: string }>(
         queryKey,
         detail => detail && applyMiniatureEdit(detail, createEdit(detail, input)),
       );
-      run(input, { onError: () => void queryClient.invalidateQueries({ queryKey }) });
+      run(input, { onSuccess, onError: () => void queryClient.invalidateQueries({ queryKey }) });
     },
     [createEdit, queryClient, run],
   );
@@ -46,29 +46,43 @@ function createDeskStepEdit(
 
 export const useSetDeskStep = () => useOptimisticEdit(setDeskStep, createDeskStepEdit);
 
+function describeDiscard({ currentLayer }: StepDetail) {
+  return {
+    title: 'Discard the recipe as painted?',
+    message: currentLayer
+      ? 'This layer has changed since you painted it. Unticking replaces your record of it with today’s recipe.'
+      : 'This layer is not in today’s scheme. Unticking removes the step and your record of it.',
+    confirmLabel: 'Untick and discard',
+    cancelLabel: 'Keep it',
+    isDestructive: true,
+  };
+}
+
 /** Returns a function that counts a step's models. It asks before it discards a frozen recipe. */
 export function useSetModelsDone({ id: miniatureId, status }: Miniature) {
+  const queryClient = useQueryClient();
   const { requestConfirmation } = useFeedback();
   const saveProgress = useOptimisticEdit(setStepProgress, createProgressEdit);
   return useCallback(
     (step: StepDetail, modelsDone: number, deskStepId: string | null = null) => {
-      const saveCount = () =>
-        saveProgress({ miniatureId, stepId: step.id, modelsDone, deskStepId });
-      if (modelsDone > 0 || !isUntickDestructive(step, status)) {
-        saveCount();
+      const change = { miniatureId, stepId: step.id, modelsDone, deskStepId };
+      const confirmDiscard = () =>
+        requestConfirmation({
+          ...describeDiscard(step),
+          onConfirm: () => saveProgress({ ...change, isDiscardConfirmed: true }),
+        });
+      if (modelsDone === 0 && isUntickDestructive(step, status)) {
+        confirmDiscard();
         return;
       }
-      requestConfirmation({
-        title: 'Discard the recipe as painted?',
-        message: step.currentLayer
-          ? 'This layer has changed since you painted it. Unticking replaces your record of it with today’s recipe.'
-          : 'This layer is not in today’s scheme. Unticking removes the step and your record of it.',
-        confirmLabel: 'Untick and discard',
-        cancelLabel: 'Keep it',
-        isDestructive: true,
-        onConfirm: saveCount,
+      saveProgress(change, outcome => {
+        // `step` came from the cache, which can be older than an edit of the scheme.
+        if (outcome === 'needsConfirmation') {
+          void queryClient.invalidateQueries({ queryKey: getMiniatureQueryKey(miniatureId) });
+          confirmDiscard();
+        }
       });
     },
-    [miniatureId, requestConfirmation, saveProgress, status],
+    [miniatureId, queryClient, requestConfirmation, saveProgress, status],
   );
 }

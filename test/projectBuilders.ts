@@ -41,7 +41,12 @@ export async function readStepTitles(context, miniature) {
 
 export async function countModels(context, miniature, stepIndex, modelsDone) {
   const stepId = (await readSteps(context, miniature))[stepIndex].id;
-  await setStepProgress(context, { miniatureId: miniature.id, stepId, modelsDone });
+  await setStepProgress(context, {
+    miniatureId: miniature.id,
+    stepId,
+    modelsDone,
+    isDiscardConfirmed: true,
+  });
 }
 
 export function tickStep(context, miniature, stepIndex) {

@@ -1,5 +1,4 @@
 import { isFrozenStep } from '../../domain/brushStep';
-import { isUntickDestructive } from '../../domain/stepProgress';
 import {
   addUnitWithScheme,
   countModels,
@@ -13,7 +12,7 @@ import { createTestContext, readRows } from '../../test/testContext';
 import { deleteBottle, saveBottle } from '../bottles/bottles';
 import { deleteLayer } from '../schemes/layers';
 import { deleteScheme } from '../schemes/schemes';
-import { listRequiredBottles, setDeskStep } from './stepProgress';
+import { listRequiredBottles, setDeskStep, setStepProgress } from './stepProgress';
 
 let context, red, scheme, layers, unit;
 
@@ -92,18 +91,26 @@ describe('a frozen step', () => {
 });
 
 describe('unticking', () => {
+  const untickUnconfirmed = async () =>
+    setStepProgress(context, {
+      miniatureId: unit.id,
+      stepId: (await readFirstStep()).id,
+      modelsDone: 0,
+    });
+
   beforeEach(() => tickStep(context, unit, 0));
 
   it('needs no confirmation while the recipe is the same as today’s', async () => {
     await saveBottle(context, { bottleId: red.id, fields: { ...red, status: 'empty' } });
 
-    expect(isUntickDestructive(await readFirstStep(), 'painting')).toBe(false);
+    expect(await untickUnconfirmed()).toBe('saved');
   });
 
   it('needs confirmation once the layer has changed', async () => {
     await editLayer(context, layers[0], { coats: 2 });
 
-    expect(isUntickDestructive(await readFirstStep(), 'painting')).toBe(true);
+    expect(await untickUnconfirmed()).toBe('needsConfirmation');
+    expect(await readFirstStep()).toMatchObject({ done: true, frozenRecipe: { coats: 1 } });
   });
 
   it('links the step to its layer again', async () => {

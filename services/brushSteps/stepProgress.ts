@@ -2,6 +2,7 @@ import type { BottleStatus } from '../../domain/bottle';
 import { getIds, indexById } from '../../domain/collections';
 import { type StepProgressChange, createProgressEdit } from '../../domain/miniatureDetail';
 import { type RecipeBottle, listMixBottles } from '../../domain/recipe';
+import { isUntickDestructive } from '../../domain/stepProgress';
 import { createIntegerSchema, parseInput } from '../../domain/validation';
 import type { ServiceContext } from '../context';
 import { editMiniature } from '../projects/miniatureWrites';
@@ -12,16 +13,31 @@ export interface RequiredBottle extends RecipeBottle {
   status: BottleStatus | null;
 }
 
-/** Ticks, unticks or counts models for one step. */
+interface StepProgressInput extends StepProgressChange {
+  miniatureId: string;
+  /** Allows an untick that discards a frozen recipe which differs from today's. */
+  isDiscardConfirmed?: boolean;
+}
+
+/** Ticks, unticks or counts models for one step. `needsConfirmation` means nothing was written. */
 export function setStepProgress(
   { repository }: ServiceContext,
-  { miniatureId, ...change }: StepProgressChange & { miniatureId: string },
-): Promise<void> {
+  { miniatureId, isDiscardConfirmed = false, ...change }: StepProgressInput,
+): Promise<'saved' | 'needsConfirmation'> {
   return repository.runTransaction(async store => {
+    if (change.modelsDone === 0 && !isDiscardConfirmed) {
+      const { miniature, steps } = await readMiniatureDetail(store, miniatureId);
+      if (
+        steps.some(step => step.id === change.stepId && isUntickDestructive(step, miniature.status))
+      ) {
+        return 'needsConfirmation';
+      }
+    }
     await editMiniature(store, miniatureId, detail => {
       parseInput(createIntegerSchema(0, detail.miniature.modelCount), change.modelsDone);
       return createProgressEdit(detail, change);
     });
+    return 'saved';
   });
 }
 
