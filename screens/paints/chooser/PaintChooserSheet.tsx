@@ -7,11 +7,21 @@ interface Props extends ComponentProps<typeof PaintChooser> {
   onClose: () => void;
 }
 
-/** Stays open after a pick, until the caller closes it. */
-export default function PaintChooserSheet({ title, onClose, ...chooserProps }: Props) {
+/** `onChoose` is called after the sheet has closed, so that iOS can close a sheet beneath it. */
+export default function PaintChooserSheet({ title, onChoose, onClose, ...chooserProps }: Props) {
   return (
     <Sheet title={title} onClose={onClose} isFullHeight>
-      <PaintChooser {...chooserProps} />
+      {dismissModal => (
+        <PaintChooser
+          {...chooserProps}
+          onChoose={bottle =>
+            dismissModal(() => {
+              onClose();
+              onChoose(bottle);
+            })
+          }
+        />
+      )}
     </Sheet>
   );
 }

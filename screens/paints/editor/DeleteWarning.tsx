@@ -32,11 +32,6 @@ export default function DeleteWarning({ bottle, usages, onMarkEmpty, onDelete }:
   const [replacement, setReplacement] = useState<Bottle>();
   const [isChoosing, setIsChoosing] = useState(false);
 
-  function chooseReplacement(chosenBottle: Bottle) {
-    setReplacement(chosenBottle);
-    setIsChoosing(false);
-  }
-
   return (
     <>
       <Typography className="px-gutter">
@@ -79,7 +74,7 @@ export default function DeleteWarning({ bottle, usages, onMarkEmpty, onDelete }:
         <PaintChooserSheet
           title={`Replace “${bottle.name}”`}
           excludedBottleIds={[bottle.id]}
-          onChoose={chooseReplacement}
+          onChoose={setReplacement}
           onClose={() => setIsChoosing(false)}
         />
       )}

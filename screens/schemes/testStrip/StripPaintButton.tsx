@@ -14,11 +14,7 @@ interface Props {
 export default function StripPaintButton({ letter, bottle, onChoose }: Props) {
   const [isChoosing, setIsChoosing] = useState(false);
   const name = bottle?.name ?? 'Choose a paint';
-
-  function chooseBottle(chosenBottle: Bottle) {
-    onChoose(chosenBottle);
-    setIsChoosing(false);
-  }
+  const origin = bottle ? formatPaintOrigin(bottle) : '';
 
   return (
     <View className="grow basis-40">
@@ -34,9 +30,9 @@ export default function StripPaintButton({ letter, bottle, onChoose }: Props) {
           <Typography variant="smallLabel" numberOfLines={2}>
             {name}
           </Typography>
-          {bottle && (
+          {origin !== '' && (
             <Typography variant="detail" numberOfLines={2}>
-              {formatPaintOrigin(bottle)}
+              {origin}
             </Typography>
           )}
         </View>
@@ -44,7 +40,7 @@ export default function StripPaintButton({ letter, bottle, onChoose }: Props) {
       {isChoosing && (
         <PaintChooserSheet
           title={`Choose paint ${letter}`}
-          onChoose={chooseBottle}
+          onChoose={onChoose}
           onClose={() => setIsChoosing(false)}
         />
       )}
