@@ -14,7 +14,12 @@ import LayerList from './LayerList';
 export default function SchemeContent({ scheme, layers, miniatureCount }: SchemeDetail) {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   return (
-    <Animated.ScrollView ref={scrollRef} contentContainerStyle={useContentPadding(false)}>
+    <Animated.ScrollView
+      ref={scrollRef}
+      // Sheets rendered inside inherit this. By default, their first tap would only hide the keyboard.
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useContentPadding(false)}
+    >
       <View className="gap-3">
         <View className="gap-1">
           <Typography role="heading" variant="title">
