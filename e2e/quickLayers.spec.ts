@@ -47,3 +47,31 @@ test('150 bottles take under 200 taps, and a 16-layer recipe from them under 60'
   expect(inventoryTapCount).toBeLessThan(200);
   expect(recipeTapCount).toBeLessThan(60);
 });
+
+test.describe('picking paints for several layers', () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page);
+    await createScheme(page, 'Forest');
+    await page.getByRole('button', { name: 'Add several layers' }).click();
+  });
+
+  test('the first result fits above the keyboard of a small phone', async ({ page }) => {
+    // A 375 x 667 screen, less its status bar and keyboard.
+    await page.setViewportSize({ width: 375, height: 387 });
+    await page.getByRole('searchbox').fill('wyldwood');
+
+    await expect(getBottleRow(page, 'Wyldwood')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a paint picked without a search does not focus the search field', async ({ page }) => {
+    await page.getByRole('searchbox').blur();
+    await page
+      .getByRole('button')
+      .filter({ has: page.getByRole('img') })
+      .first()
+      .click();
+
+    await expect(page.getByRole('button', { name: 'Add 1 layer' })).toBeVisible();
+    await expect(page.getByRole('searchbox')).not.toBeFocused();
+  });
+});

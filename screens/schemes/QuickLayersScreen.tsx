@@ -43,6 +43,24 @@ export default function QuickLayersScreen({ navigation, route }: ScreenProps<'Qu
     appendLayers.run({ schemeId, recipes }, { onSuccess });
   }
 
+  const toolbar = (
+    <View className="gap-2 px-gutter pt-2">
+      <TextField
+        label="Area for the next paints"
+        placeholder="e.g. armor"
+        selectTextOnFocus
+        value={area}
+        onChangeText={setArea}
+        suggestions={suggestions?.areas}
+        error={areaError}
+      />
+      <PendingLayers
+        recipes={recipes}
+        onRemove={removedIndex => setRecipes(recipes.filter((_, index) => index !== removedIndex))}
+      />
+    </View>
+  );
+
   return (
     <Screen>
       <TopBar title="Several layers" onBack={navigation.goBack}>
@@ -53,24 +71,7 @@ export default function QuickLayersScreen({ navigation, route }: ScreenProps<'Qu
           onPress={saveRecipes}
         />
       </TopBar>
-      <View className="gap-2 px-gutter pb-2">
-        <TextField
-          label="Area for the next paints"
-          placeholder="e.g. armor"
-          selectTextOnFocus
-          value={area}
-          onChangeText={setArea}
-          suggestions={suggestions?.areas}
-          error={areaError}
-        />
-        <PendingLayers
-          recipes={recipes}
-          onRemove={removedIndex =>
-            setRecipes(recipes.filter((_, index) => index !== removedIndex))
-          }
-        />
-      </View>
-      <PaintChooser onChoose={addRecipe} />
+      <PaintChooser toolbar={toolbar} onChoose={addRecipe} />
     </Screen>
   );
 }

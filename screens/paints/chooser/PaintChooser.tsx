@@ -20,6 +20,8 @@ interface Props {
   excludedBottleIds?: readonly string[];
   /** Rendered above the results, inside the gutters. */
   renderHeader?: (query: string) => ReactNode;
+  /** Fixed below the search field. Hidden during a search, so that results fit above the keyboard. */
+  toolbar?: ReactNode;
 }
 
 /** Searches the inventory, then the catalog. Fills its parent. */
@@ -28,16 +30,20 @@ export default function PaintChooser({
   purpose = 'paint',
   excludedBottleIds = NO_BOTTLE_IDS,
   renderHeader,
+  toolbar,
 }: Props) {
   const bottlesQuery = useBottlesQuery();
   const searchRef = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
   const [isCreating, setIsCreating] = useState(false);
+  const isSearching = query !== '';
 
   function chooseBottle(bottle: Bottle) {
     setIsCreating(false);
-    setQuery('');
-    searchRef.current?.focus();
+    if (isSearching) {
+      setQuery('');
+      searchRef.current?.focus();
+    }
     onChoose(bottle);
   }
 
@@ -60,6 +66,7 @@ export default function PaintChooser({
           onPress={() => setIsCreating(true)}
         />
       </View>
+      {!isSearching && toolbar}
       <QueryContent query={bottlesQuery}>
         {bottles => (
           <ChoiceList
