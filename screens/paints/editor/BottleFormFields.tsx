@@ -3,8 +3,8 @@ import FormChoicePills from '../../../components/FormChoicePills';
 import FormTextField from '../../../components/FormTextField';
 import { FINISHES, PAINT_TYPES } from '../../../domain/bottle';
 import LabelFields from './LabelFields';
+import OptionalSwatchField from './OptionalSwatchField';
 import StockFields from './StockFields';
-import SwatchField from './SwatchField';
 import type { BottleForm } from './useBottleForm';
 
 interface Props {
@@ -21,7 +21,7 @@ export default function BottleFormFields({ form, isNew, swatchAction }: Props) {
     <>
       {!isNew && <StockFields form={form} />}
       <LabelFields form={form} isNew={isNew} />
-      <SwatchField form={form} />
+      <OptionalSwatchField form={form} />
       {swatchAction}
       <FormChoicePills control={control} name="paintType" label="Type" options={PAINT_TYPES} />
       <FormChoicePills control={control} name="finish" label="Finish" options={FINISHES} />

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
-import ColorField from '../../../components/ColorField';
 import Typography from '../../../components/Typography';
 import { type Bottle, getCoverage } from '../../../domain/bottle';
 import { hexSchema } from '../../../domain/validation';
 import { useSaveBottle } from '../../../hooks/useBottles';
 import FormSheet from '../../FormSheet';
+import SwatchField from '../../paints/SwatchField';
 
 const swatchFormSchema = z.object({ swatchHex: hexSchema });
 
@@ -39,8 +39,7 @@ export default function SwatchFormSheet({ bottle, onSaved, onClose }: Props) {
       <Typography color="muted">
         The swatch is saved to the bottle, for every layer that uses it.
       </Typography>
-      <ColorField
-        label="Swatch color"
+      <SwatchField
         text={field.value}
         onChangeText={field.onChange}
         coverage={getCoverage(bottle)}

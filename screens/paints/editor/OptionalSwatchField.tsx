@@ -1,29 +1,24 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import Button from '../../../components/Button';
-import ColorField from '../../../components/ColorField';
-import Notice from '../../../components/Notice';
 import Typography from '../../../components/Typography';
-import { raiseDarkChannels } from '../../../domain/hex';
+import SwatchField from '../SwatchField';
 import { type BottleForm, useFormSwatch } from './useBottleForm';
 
 interface Props {
   form: BottleForm;
 }
 
-export default function SwatchField({ form }: Props) {
+export default function OptionalSwatchField({ form }: Props) {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name: 'swatchHex' });
-  const { hex, coverage } = useFormSwatch(form);
-  const raisedHex = hex && raiseDarkChannels(hex);
+  const { coverage } = useFormSwatch(form);
 
   return (
     <View className="gap-2">
-      <ColorField
+      <SwatchField
         ref={ref}
-        label="Swatch"
         text={value ?? ''}
         onChangeText={text => onChange(text.trim() === '' ? null : text)}
         coverage={coverage}
@@ -31,11 +26,6 @@ export default function SwatchField({ form }: Props) {
       />
       {value === null && (
         <Typography variant="detail">Optional. A mix needs it for a color estimate.</Typography>
-      )}
-      {raisedHex !== hex && (
-        <Notice message="No real paint is this dark or pure, so it will overpower mix estimates.">
-          <Button label={`Use ${raisedHex}`} variant="text" onPress={() => onChange(raisedHex)} />
-        </Notice>
       )}
     </View>
   );
