@@ -1,4 +1,4 @@
-import { addBottle } from './steps/paints';
+import { addBottle, getBottleRow } from './steps/paints';
 import {
   choosePaint,
   createScheme,
@@ -155,20 +155,54 @@ test('invalid parts show an error, and a correction saves the whole layer', asyn
   await expect(getLayerCards(page)).toContainText('Helmet1.5 Test Black + 1 Test White');
 });
 
-test('a bottle created without a swatch gives no estimate until one is set', async ({ page }) => {
-  await draftLayer(page, {});
-  await getButton(page, 'Add paint').click();
-  await page.getByRole('searchbox').fill('House ochre');
-  await getButton(page, 'New bottle').click();
-  await getButton(page, 'Save and use').click();
-  await expect(getEstimate(page)).toHaveText('No estimate');
-  await expect(page.getByText('House ochre has no swatch.')).toBeVisible();
+test('a row cannot be given a bottle that the mix already has', async ({ page }) => {
+  await draftGrayLayer(page, 1, 1);
+  await getBottleRow(page, 'Test Black').click();
+  await getButton(page, 'Use another bottle').click();
 
-  await getButton(page, 'Set a swatch').click();
-  await getField(page, 'Swatch').fill('c69825');
-  await getButton(page, 'Save swatch').click();
+  await expect(page.getByRole('heading', { name: 'Catalog' })).toBeVisible();
+  await expect(page.getByRole('dialog')).not.toContainText('Test White');
+});
 
-  await expect(getEstimate(page)).toHaveText('#C69825');
+test('a medium picked as a paint becomes an additive and keeps the estimate', async ({ page }) => {
+  await draftLayer(page, {
+    paints: [
+      ['Test White', 1],
+      ['Lahmian Medium', 1],
+    ],
+  });
+
+  await expect(getBottleRow(page, 'Lahmian Medium')).toContainText('Not in the estimate');
+  await expect(getEstimate(page)).toHaveText('#FFFFFF');
+});
+
+test.describe('a bottle created without a swatch', () => {
+  test.beforeEach(async ({ page }) => {
+    await draftLayer(page, {});
+    await getButton(page, 'Add paint').click();
+    await page.getByRole('searchbox').fill('House ochre');
+    await getButton(page, 'New bottle').click();
+    await getButton(page, 'Save and use').click();
+  });
+
+  test('gives no estimate until one is set', async ({ page }) => {
+    await expect(getEstimate(page)).toHaveText('No estimate');
+    await expect(page.getByText('House ochre has no swatch.')).toBeVisible();
+
+    await getButton(page, 'Set a swatch').click();
+    await getField(page, 'Swatch').fill('c69825');
+    await getButton(page, 'Save swatch').click();
+
+    await expect(getEstimate(page)).toHaveText('#C69825');
+  });
+
+  test('is offered the raised value of a very dark swatch', async ({ page }) => {
+    await getButton(page, 'Set a swatch').click();
+    await getField(page, 'Swatch').fill('#C69800');
+    await getButton(page, 'Use #C69820').click();
+
+    await expect(getField(page, 'Swatch')).toHaveValue('#C69820');
+  });
 });
 
 test('leaving with unsaved edits asks first', async ({ page }) => {

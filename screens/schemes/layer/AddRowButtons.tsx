@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
 import type { Bottle } from '../../../domain/bottle';
-import { getIds } from '../../../domain/collections';
-import { MAX_MIX_ROW_COUNT, type MixAdditive, listMixBottles } from '../../../domain/recipe';
+import { isColorless } from '../../../domain/paintKind';
+import { MAX_MIX_ROW_COUNT, type MixAdditive } from '../../../domain/recipe';
 import PaintChooserSheet from '../../paints/chooser/PaintChooserSheet';
 import AdditiveLabelPills from './AdditiveLabelPills';
 import { createMixRow } from './mixRows';
@@ -16,18 +16,21 @@ interface Props {
   onAddBottle: (bottle: Bottle) => void;
 }
 
-export default function AddRowButtons({ mixEditor: { mix, actions }, onAddBottle }: Props) {
+export default function AddRowButtons({
+  mixEditor: { mix, bottleIds, actions },
+  onAddBottle,
+}: Props) {
   const [purpose, setPurpose] = useState<'paint' | 'additive' | null>(null);
   const isAdditive = purpose === 'additive';
 
-  function addRow(fields: Partial<MixAdditive<Bottle>>) {
-    actions.addRow(createMixRow(fields, isAdditive));
+  function addLabeledAdditive(additive: Pick<MixAdditive, 'label' | 'parts'>) {
+    actions.addRow(createMixRow(additive, true));
     setPurpose(null);
   }
 
   function addBottle(bottle: Bottle) {
     onAddBottle(bottle);
-    addRow({ bottle, parts: 1 });
+    actions.addRow(createMixRow({ bottle, parts: 1 }, isAdditive || isColorless(bottle)));
   }
 
   return (
@@ -54,9 +57,11 @@ export default function AddRowButtons({ mixEditor: { mix, actions }, onAddBottle
         <PaintChooserSheet
           title={isAdditive ? 'Add an additive' : 'Add a paint'}
           purpose={purpose}
-          excludedBottleIds={getIds(listMixBottles([mix]))}
+          excludedBottleIds={bottleIds}
           renderHeader={
-            isAdditive ? query => <AdditiveLabelPills query={query} onChoose={addRow} /> : undefined
+            isAdditive
+              ? query => <AdditiveLabelPills query={query} onChoose={addLabeledAdditive} />
+              : undefined
           }
           onChoose={addBottle}
           onClose={() => setPurpose(null)}

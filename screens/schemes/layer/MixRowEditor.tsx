@@ -12,7 +12,6 @@ import StepperInput from '../../../components/StepperInput';
 import { formatPaintOrigin } from '../../../domain/bottle';
 import { MAX_PARTS } from '../../../domain/layer';
 import { joinDetails } from '../../../domain/text';
-import PaintChooserSheet from '../../paints/chooser/PaintChooserSheet';
 import { type MixRow, getPartsError, getRowName } from './mixRows';
 import type { MixEditor } from './useMixEditor';
 
@@ -20,13 +19,13 @@ interface Props {
   row: MixRow;
   actions: MixEditor['actions'];
   hasDivider: boolean;
+  onChooseBottle: (row: MixRow) => void;
 }
 
-export default memo(function MixRowEditor({ row, actions, hasDivider }: Props) {
-  const [openSheet, setOpenSheet] = useState<'menu' | 'chooser' | null>(null);
+export default memo(function MixRowEditor({ row, actions, hasDivider, onChooseBottle }: Props) {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const name = getRowName(row);
   const partsError = getPartsError(row);
-  const closeSheet = () => setOpenSheet(null);
   const updateRow = (changes: Partial<MixRow>) => actions.updateRow(row.key, changes);
   const removeRow = () => actions.removeRow(row.key);
 
@@ -42,7 +41,7 @@ export default memo(function MixRowEditor({ row, actions, hasDivider }: Props) {
               row.isAdditive && 'Not in the estimate',
             )}
             hasDivider={false}
-            onPress={() => setOpenSheet('menu')}
+            onPress={() => setIsMenuOpen(true)}
           />
         </View>
         <View className="py-1.5">
@@ -58,15 +57,15 @@ export default memo(function MixRowEditor({ row, actions, hasDivider }: Props) {
         </View>
       </View>
       <InlineError message={partsError} />
-      {openSheet === 'menu' && (
+      {isMenuOpen && (
         <MenuSheet
           title={name}
-          onClose={closeSheet}
+          onClose={() => setIsMenuOpen(false)}
           items={[
             {
               icon: ArrowLeftRight,
               title: 'Use another bottle',
-              onPress: () => setOpenSheet('chooser'),
+              onPress: () => onChooseBottle(row),
             },
             row.bottle !== null && {
               icon: Droplets,
@@ -82,17 +81,6 @@ export default memo(function MixRowEditor({ row, actions, hasDivider }: Props) {
               onPress: removeRow,
             },
           ]}
-        />
-      )}
-      {openSheet === 'chooser' && (
-        <PaintChooserSheet
-          title={`Replace ${name}`}
-          purpose={row.isAdditive ? 'additive' : 'paint'}
-          onChoose={bottle => {
-            updateRow({ bottle, label: '' });
-            closeSheet();
-          }}
-          onClose={closeSheet}
         />
       )}
     </View>

@@ -8,8 +8,10 @@ import { substituteBottle } from '../../../domain/mixEdits';
 import type { MixIngredient } from '../../../domain/recipe';
 import { useReplaceBottleInLayers } from '../../../hooks/useBottles';
 import RanOutSheet, { type ReplacementScope } from '../../mixes/RanOutSheet';
+import PaintChooserSheet from '../../paints/chooser/PaintChooserSheet';
 import StockWarningChips from '../StockWarningChips';
 import MixRowEditor from './MixRowEditor';
+import { type MixRow, getRowName } from './mixRows';
 import type { MixEditor } from './useMixEditor';
 
 interface Props {
@@ -19,11 +21,12 @@ interface Props {
 
 export default function MixRowList({
   schemeId,
-  mixEditor: { rows, mix, isValid, actions },
+  mixEditor: { rows, mix, bottleIds, isValid, actions },
 }: Props) {
   const { showToast } = useFeedback();
   const replaceInStoredLayers = useReplaceBottleInLayers();
   const [missingBottle, setMissingBottle] = useState<Bottle | null>(null);
+  const [replacedRow, setReplacedRow] = useState<MixRow | null>(null);
 
   function openSubstitutes(bottle: Bottle) {
     if (isValid) {
@@ -60,10 +63,25 @@ export default function MixRowList({
       <Typography variant="overline">Paints · Parts</Typography>
       <Card>
         {rows.map((row, index) => (
-          <MixRowEditor key={row.key} row={row} actions={actions} hasDivider={index > 0} />
+          <MixRowEditor
+            key={row.key}
+            row={row}
+            actions={actions}
+            hasDivider={index > 0}
+            onChooseBottle={setReplacedRow}
+          />
         ))}
         <StockWarningChips mix={mix} onPress={openSubstitutes} />
       </Card>
+      {replacedRow && (
+        <PaintChooserSheet
+          title={`Replace ${getRowName(replacedRow)}`}
+          purpose={replacedRow.isAdditive ? 'additive' : 'paint'}
+          excludedBottleIds={bottleIds}
+          onChoose={bottle => actions.updateRow(replacedRow.key, { bottle, label: '' })}
+          onClose={() => setReplacedRow(null)}
+        />
+      )}
       {missingBottle && (
         <RanOutSheet
           bottle={missingBottle}

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { Bottle } from '../../../domain/bottle';
-import { type Mix, mapMixBottles } from '../../../domain/recipe';
+import { getIds } from '../../../domain/collections';
+import { type Mix, listMixBottles, mapMixBottles } from '../../../domain/recipe';
 import { type MixRow, getPartsError, toMix, toMixRows } from './mixRows';
 
 function serializeMix(mix: Mix<Bottle>): string {
@@ -27,6 +28,7 @@ export function useMixEditor(storedMix: Mix<Bottle>) {
   return {
     rows: [...rows.filter(row => !row.isAdditive), ...rows.filter(row => row.isAdditive)],
     mix,
+    bottleIds: getIds(listMixBottles([mix])),
     isValid: rows.every(row => getPartsError(row) === undefined),
     isDirty: serializeMix(mix) !== serializeMix(storedMix),
     actions,
