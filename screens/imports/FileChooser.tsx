@@ -1,9 +1,8 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { View } from 'react-native';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
 import Notice from '../../components/Notice';
-import Typography from '../../components/Typography';
+import SourceCard from './SourceCard';
 
 interface Props {
   title: string;
@@ -16,13 +15,7 @@ interface Props {
 
 export default function FileChooser({ title, description, refusal, isBusy, onChooseFile }: Props) {
   return (
-    <Card className="gap-3 p-4">
-      <View className="gap-1">
-        <Typography role="heading" variant="heading">
-          {title}
-        </Typography>
-        <Typography color="muted">{description}</Typography>
-      </View>
+    <SourceCard title={title} description={description}>
       {refusal !== null && (
         <View role="alert" aria-live="polite">
           <Notice tone="danger" message={refusal} />
@@ -34,6 +27,6 @@ export default function FileChooser({ title, description, refusal, isBusy, onCho
         isBusy={isBusy}
         onPress={onChooseFile}
       />
-    </Card>
+    </SourceCard>
   );
 }

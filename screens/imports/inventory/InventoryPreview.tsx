@@ -21,7 +21,7 @@ interface Props {
 export default function InventoryPreview({ source, onImported }: Props) {
   const { table } = source;
   const [layout, setLayout] = useState(source.layout);
-  // Only the detected layout is doubted. The painter's own is taken as given.
+  // Only the detected layout is validated. A manual mapping overrides the check.
   const [layoutProblem, setLayoutProblem] = useState(() => findLayoutProblem(table, layout));
   const [isMapping, setIsMapping] = useState(false);
 

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
-import Card from '../../../components/Card';
 import TextField from '../../../components/TextField';
-import Typography from '../../../components/Typography';
 import { type InventoryDocument, parseInventoryList } from '../../../documents/inventoryImport';
 import { UserFacingError } from '../../../domain/errors';
+import SourceCard from '../SourceCard';
 
 const EXAMPLE_LIST = 'Abaddon Black\n2x Nuln Oil\nVallejo Bonewhite';
 
@@ -30,13 +29,10 @@ export default function PastedListCard({ text, onChangeText, onSubmit }: Props) 
   }
 
   return (
-    <Card className="gap-3 p-4">
-      <View className="gap-1">
-        <Typography role="heading" variant="heading">
-          From a list
-        </Typography>
-        <Typography color="muted">One paint a line, or cells copied from a spreadsheet.</Typography>
-      </View>
+    <SourceCard
+      title="From a list"
+      description="One paint a line, or cells copied from a spreadsheet."
+    >
       <TextField
         label="Paint list"
         placeholder={EXAMPLE_LIST}
@@ -56,6 +52,6 @@ export default function PastedListCard({ text, onChangeText, onSubmit }: Props) 
         isDisabled={text.trim() === ''}
         onPress={submitList}
       />
-    </Card>
+    </SourceCard>
   );
 }

@@ -14,12 +14,12 @@ import type { ImportCandidate, ReviewedRow } from '../../../domain/imports/rowRe
 import CandidateRow from './CandidateRow';
 import ImportFooter from './ImportFooter';
 import ProblemRow from './ProblemRow';
-import SectionNotice, { type Section } from './SectionNotice';
+import SectionNotice, { type ReviewSection } from './SectionNotice';
 import SuggestionRow from './SuggestionRow';
 import SuggestionSheet from './SuggestionSheet';
 
-const SECTIONS: readonly Section[] = ['problems', 'suggestions', 'additions', 'existing'];
-const SECTION_LABELS: Record<Section, string> = {
+const SECTIONS: readonly ReviewSection[] = ['problems', 'suggestions', 'additions', 'existing'];
+const SECTION_LABELS: Record<ReviewSection, string> = {
   problems: 'Unreadable',
   suggestions: 'Suggestions',
   additions: 'New',
@@ -36,14 +36,14 @@ interface Props {
 
 export default function ReviewPanel({ review, header, onImported }: Props) {
   const [choices, setChoices] = useState<ImportChoices>(new Map());
-  const [selectedSection, setSelectedSection] = useState<Section | null>(null);
+  const [selectedSection, setSelectedSection] = useState<ReviewSection | null>(null);
   const [openRow, setOpenRow] = useState<ReviewedRow | null>(null);
   const plan = useMemo(() => planImport(review, choices), [review, choices]);
   const suggestedRows = useMemo(
     () => review.rows.filter(row => row.suggestions.length > 0),
     [review],
   );
-  const itemsBySection = useMemo<Record<Section, Item[]>>(
+  const itemsBySection = useMemo<Record<ReviewSection, Item[]>>(
     () => ({ ...plan, additions: [...plan.additions.values()], suggestions: suggestedRows }),
     [plan, suggestedRows],
   );

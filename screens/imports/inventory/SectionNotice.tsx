@@ -2,10 +2,10 @@ import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import type { ImportCandidate } from '../../../domain/imports/rowReview';
 
-export type Section = 'problems' | 'suggestions' | 'additions' | 'existing';
+export type ReviewSection = 'problems' | 'suggestions' | 'additions' | 'existing';
 
 interface Props {
-  section: Section;
+  section: ReviewSection;
   openSuggestions: ImportCandidate[];
   onAccept: (suggestions: ImportCandidate[]) => void;
 }

@@ -8,7 +8,7 @@ import { joinDetails } from '../../../domain/text';
 
 interface Props {
   paint: CatalogPaint;
-  /** Set when the inventory has the paint, which then cannot be ticked. */
+  /** Set when the inventory has the paint, which then cannot be selected. */
   inventoryStatus?: BottleStatus;
   isSelected: boolean;
   onChangeSelected: (paint: CatalogPaint, isSelected: boolean) => void;

@@ -16,7 +16,7 @@ interface Props extends CatalogSelection {
   onAdded: () => void;
 }
 
-/** Shows the latest tick, since a search result leaves the list once it is ticked. */
+/** Shows the last selected paint, since selecting a search result clears the query. */
 export default function SelectionFooter({ selection, setPaintsSelected, onAdded }: Props) {
   const { showToast } = useFeedback();
   const addPaints = useAddPaints();

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import type { CatalogPaint } from '../../../domain/catalog/catalog';
 
-/** The ticked paints, in the order in which they were ticked. */
+/** `selection` iterates in the order in which its paints were selected. */
 export function useCatalogSelection() {
   const [selection, setSelection] = useState<ReadonlySet<CatalogPaint>>(new Set());
 

@@ -40,7 +40,7 @@ export default function ChoiceList({
 }: Props) {
   const foundBottles = useBottleSearch(bottles, query);
   const catalogQuery = useCatalogResultsQuery(query);
-  // The catalog waits for the inventory, whose rows would otherwise push it down under a thumb.
+  // Catalog rows wait for the inventory rows above them, so that no row moves during a tap.
   const catalogResults = foundBottles && catalogQuery.data;
   const addPaints = useAddPaints();
   const [addedStatus, setAddedStatus] = useState<AddedStatus>('owned');

@@ -33,13 +33,13 @@ export default function Inventory({ bottles }: Props) {
   const isSearching = query !== '';
 
   const brands = useMemo(() => listBrandFilters(bottles), [bottles]);
-  // A brand's filter lapses when its last bottle is deleted.
+  // Falls back to all brands when the selected brand's last bottle is deleted.
   const brand = brands.find(({ key }) => key === brandKey) ?? brands[0];
 
   const foundBottles = useBottleSearch(bottles, query);
   const sections = useMemo(() => {
     const items = filterByBrand(filterByStatus(foundBottles ?? [], status), brand.key);
-    // Grouping results by brand would put one brand's typos above another's exact hits.
+    // Grouping results by brand would rank one brand's fuzzy hits above another's exact hits.
     return isSearching ? [{ key: 'results', title: 'Results', items }] : groupByBrand(items);
   }, [brand.key, foundBottles, isSearching, status]);
 

@@ -18,10 +18,15 @@ import { useDropLabel } from '../../../hooks/useSettings';
 import type { StackNavigation } from '../../../navigation/types';
 import StockWarningChips from '../StockWarningChips';
 
+export interface StockWarning {
+  layer: LayerRecipe;
+  bottle: Bottle;
+}
+
 interface Props {
   layer: LayerRecipe;
   onOpenMenu: (layer: LayerRecipe) => void;
-  onOpenWarning: (warning: { layer: LayerRecipe; bottle: Bottle }) => void;
+  onOpenWarning: (warning: StockWarning) => void;
 }
 
 export default memo(function LayerCard({ layer, onOpenMenu, onOpenWarning }: Props) {

@@ -3,11 +3,11 @@ import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 import type { Bottle } from '../../../domain/bottle';
-import type { LayerRecipe } from '../../../domain/recipe';
+import type { LayerRecipe, MixIngredient } from '../../../domain/recipe';
 import { useReplaceBottleInLayers } from '../../../hooks/useBottles';
 import { useMoveLayer } from '../../../hooks/useLayers';
-import RanOutSheet from '../../mixes/RanOutSheet';
-import LayerCard from './LayerCard';
+import RanOutSheet, { type ReplacementScope } from '../../mixes/RanOutSheet';
+import LayerCard, { type StockWarning } from './LayerCard';
 import LayerOptionsSheet from './LayerOptionsSheet';
 
 /** Sortables otherwise cancels a drag that starts moving before its hold has registered. */
@@ -22,7 +22,7 @@ export default function LayerList({ layers, scrollRef }: Props) {
   const moveLayer = useMoveLayer();
   const replaceBottle = useReplaceBottleInLayers();
   const [menuLayer, setMenuLayer] = useState<LayerRecipe | null>(null);
-  const [warning, setWarning] = useState<{ layer: LayerRecipe; bottle: Bottle } | null>(null);
+  const [warning, setWarning] = useState<StockWarning | null>(null);
   // The grid keeps a dropped order, so a failed save remounts it to show the stored one.
   const [failedMoveCount, setFailedMoveCount] = useState(0);
 
@@ -40,6 +40,18 @@ export default function LayerList({ layers, scrollRef }: Props) {
         { onError: () => setFailedMoveCount(count => count + 1) },
       );
     }
+  }
+
+  function saveReplacement(
+    { layer, bottle }: StockWarning,
+    substitutes: MixIngredient<Bottle>[],
+    scope: ReplacementScope,
+  ) {
+    const layerFilter = scope === 'layer' ? { id: layer.id } : { schemeId: layer.schemeId };
+    replaceBottle.run(
+      { bottleId: bottle.id, substitutes, layerFilter },
+      { onSuccess: () => setWarning(null) },
+    );
   }
 
   return (
@@ -70,17 +82,7 @@ export default function LayerList({ layers, scrollRef }: Props) {
       {warning && (
         <RanOutSheet
           bottle={warning.bottle}
-          onReplace={(substitutes, scope) => {
-            const { id, schemeId } = warning.layer;
-            replaceBottle.run(
-              {
-                bottleId: warning.bottle.id,
-                substitutes,
-                layerFilter: scope === 'layer' ? { id } : { schemeId },
-              },
-              { onSuccess: () => setWarning(null) },
-            );
-          }}
+          onReplace={(substitutes, scope) => saveReplacement(warning, substitutes, scope)}
           onClose={() => setWarning(null)}
         />
       )}
