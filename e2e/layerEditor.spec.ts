@@ -1,5 +1,7 @@
+import { getButton, getField, goBack } from './steps/controls';
 import { addBottle, getBottleRow } from './steps/paints';
 import {
+  addLayer,
   choosePaint,
   createScheme,
   draftLayer,
@@ -12,8 +14,6 @@ import {
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/preview';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getField = (page, name) => page.getByRole('textbox', { name });
 const getStripSteps = page => page.getByTestId('test-strip-step');
 
 function draftGrayLayer(page, blackParts, whiteParts, layer = {}) {
@@ -61,7 +61,7 @@ test('AC5 2:1 scaled to 30 drops with 10% loss is 22 and 11', async ({ page }) =
 
   await getButton(page, 'Scale mix').click();
   await getField(page, 'Target drops').fill('30');
-  await getField(page, 'Loss allowance').fill('10');
+  await getField(page, 'Loss allowance %').fill('10');
 
   await expect(page.getByTestId('drop-count')).toHaveText(['22', '11']);
   await expect(page.getByText('33 drops')).toBeVisible();
@@ -205,14 +205,43 @@ test.describe('a bottle created without a swatch', () => {
   });
 });
 
+test.describe('the type of a new layer', () => {
+  const getSelectedType = page => page.getByRole('radio', { checked: true });
+
+  test('follows an area that is entered after the paint', async ({ page }) => {
+    await addLayer(page, { paints: [['Test Black', 1]], fields: { Area: 'Helmet' } });
+    await draftLayer(page, { paints: [['Test White', 1]] });
+    await expect(getSelectedType(page)).toHaveText('Layer');
+
+    await getField(page, 'Area').fill('Cloak');
+
+    await expect(getSelectedType(page)).toHaveText('Basecoat');
+  });
+
+  test('is basing for a basing material', async ({ page }) => {
+    await draftLayer(page, { additives: [['Tufts', null]] });
+
+    await expect(getSelectedType(page)).toHaveText('Basing');
+  });
+
+  test('is not guessed once it has been chosen', async ({ page }) => {
+    await draftLayer(page, { type: 'Glaze' });
+    await getButton(page, 'Add additive').click();
+    await getButton(page, 'Sand').click();
+    await saveLayer(page);
+
+    await expect(getLayerCards(page)).toContainText('Glaze');
+  });
+});
+
 test('leaving with unsaved edits asks first', async ({ page }) => {
   await draftLayer(page, { fields: { Title: 'Edge' } });
 
-  await getButton(page, 'Back').click();
+  await goBack(page);
   await getButton(page, 'Keep editing').click();
   await expect(getField(page, 'Title')).toHaveValue('Edge');
 
-  await getButton(page, 'Back').click();
+  await goBack(page);
   await getButton(page, 'Discard').click();
   await expect(page.getByText('No layers yet')).toBeVisible();
 });

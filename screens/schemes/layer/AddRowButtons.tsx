@@ -12,14 +12,9 @@ import type { MixEditor } from './useMixEditor';
 
 interface Props {
   mixEditor: MixEditor;
-  /** Called before the bottle's row is added. */
-  onAddBottle: (bottle: Bottle) => void;
 }
 
-export default function AddRowButtons({
-  mixEditor: { mix, bottleIds, actions },
-  onAddBottle,
-}: Props) {
+export default function AddRowButtons({ mixEditor: { mix, bottleIds, actions } }: Props) {
   const [purpose, setPurpose] = useState<'paint' | 'additive' | null>(null);
   const isAdditive = purpose === 'additive';
 
@@ -29,7 +24,6 @@ export default function AddRowButtons({
   }
 
   function addBottle(bottle: Bottle) {
-    onAddBottle(bottle);
     actions.addRow(createMixRow({ bottle, parts: 1 }, isAdditive || isColorless(bottle)));
   }
 

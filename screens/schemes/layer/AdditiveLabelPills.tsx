@@ -2,17 +2,9 @@ import { View } from 'react-native';
 import InlineError from '../../../components/InlineError';
 import Pill from '../../../components/Pill';
 import Typography from '../../../components/Typography';
+import { COMMON_ADDITIVES } from '../../../domain/additiveLabels';
 import { filterByName, foldText } from '../../../domain/text';
 import { getInputError, shortTextSchema } from '../../../domain/validation';
-
-const COMMON_ADDITIVES = [
-  { name: 'Water', parts: 1 },
-  { name: 'Medium', parts: 1 },
-  { name: 'PVA glue', parts: null },
-  { name: 'Sand', parts: null },
-  { name: 'Static grass', parts: null },
-  { name: 'Tufts', parts: null },
-];
 
 interface Props {
   query: string;

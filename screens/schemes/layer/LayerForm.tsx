@@ -6,9 +6,7 @@ import Button from '../../../components/Button';
 import ScrollContent from '../../../components/ScrollContent';
 import TopBar from '../../../components/TopBar';
 import { useFeedback } from '../../../contexts/FeedbackContext';
-import type { Bottle } from '../../../domain/bottle';
 import { type LayerScaling, getLayerTitle } from '../../../domain/layer';
-import { guessLayerType } from '../../../domain/layerDefaults';
 import type { LayerRecipe } from '../../../domain/recipe';
 import { useScreenDiscardGuard } from '../../../hooks/useDiscardGuard';
 import PhotoStrip from '../../photos/PhotoStrip';
@@ -19,6 +17,7 @@ import LayerTypeField from './LayerTypeField';
 import MixRowList from './MixRowList';
 import MixTools from './MixTools';
 import { useLayerForm } from './useLayerForm';
+import { useLayerTypeGuess } from './useLayerTypeGuess';
 
 interface Props {
   schemeId: string;
@@ -30,11 +29,9 @@ interface Props {
 export default function LayerForm({ schemeId, layerId, layers }: Props) {
   const navigation = useNavigation();
   const { showToast } = useFeedback();
-  const { form, mixEditor, scaling, isStored, isDirty, saveDraft } = useLayerForm(
-    schemeId,
-    layerId,
-    layers,
-  );
+  const draft = useLayerForm(schemeId, layerId, layers);
+  const { form, mixEditor, scaling, isStored, isDirty, saveDraft } = draft;
+  const disableTypeGuess = useLayerTypeGuess(draft, layers);
   const leaveScreen = useScreenDiscardGuard(isDirty);
   const [title, type, area] = useWatch({
     control: form.control,
@@ -44,12 +41,6 @@ export default function LayerForm({ schemeId, layerId, layers }: Props) {
     () => <PhotoStrip owner={{ ownerType: 'layer', ownerId: layerId }} />,
     [layerId],
   );
-
-  function guessTypeFromFirstPaint(bottle: Bottle) {
-    if (!isStored && mixEditor.rows.length === 0 && !form.getFieldState('type').isTouched) {
-      form.setValue('type', guessLayerType(bottle, area, layers));
-    }
-  }
 
   function saveScaling(newScaling: LayerScaling) {
     saveDraft({ scaling: newScaling, onSaved: () => showToast({ message: 'Layer saved.' }) });
@@ -68,9 +59,9 @@ export default function LayerForm({ schemeId, layerId, layers }: Props) {
       </TopBar>
       <ScrollContent>
         <EstimateCard mixEditor={mixEditor} />
-        <LayerTypeField control={form.control} />
+        <LayerTypeField control={form.control} onChoose={disableTypeGuess} />
         <MixRowList schemeId={schemeId} mixEditor={mixEditor} />
-        <AddRowButtons mixEditor={mixEditor} onAddBottle={guessTypeFromFirstPaint} />
+        <AddRowButtons mixEditor={mixEditor} />
         <MixTools mixEditor={mixEditor} scaling={scaling} onSaveScaling={saveScaling} />
         <LayerDetailFields control={form.control} />
         {isStored ? (

@@ -6,14 +6,15 @@ import type { LayerFormControl } from './useLayerForm';
 
 interface Props {
   control: LayerFormControl;
+  onChoose: () => void;
 }
 
-export default memo(function LayerTypeField({ control }: Props) {
-  const { value, onChange, onBlur: markTouched } = useController({ control, name: 'type' }).field;
+export default memo(function LayerTypeField({ control, onChoose }: Props) {
+  const { value, onChange } = useController({ control, name: 'type' }).field;
 
   function chooseType(type: LayerType) {
     onChange(type);
-    markTouched();
+    onChoose();
   }
 
   return (

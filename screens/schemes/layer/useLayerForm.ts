@@ -71,4 +71,5 @@ export function useLayerForm(schemeId: string, layerId: string, layers: readonly
   };
 }
 
-export type LayerFormControl = ReturnType<typeof useLayerForm>['form']['control'];
+export type LayerDraft = ReturnType<typeof useLayerForm>;
+export type LayerFormControl = LayerDraft['form']['control'];
