@@ -58,6 +58,11 @@ export default memo(function LayerCard({ layer, onOpenMenu, onOpenWarning }: Pro
             </View>
             <Typography variant="label">{formatRecipeSummary(layer)}</Typography>
             {details !== '' && <Typography variant="detail">{details}</Typography>}
+            {layer.technique !== '' && (
+              <Typography variant="detail" numberOfLines={1}>
+                {layer.technique}
+              </Typography>
+            )}
           </View>
         </Pressable>
         <View>
