@@ -1,3 +1,4 @@
+import { getButton, getField, goBack } from './steps/controls';
 import {
   addBottle,
   fillBottleForm,
@@ -8,8 +9,6 @@ import {
 } from './steps/paints';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/preview';
-
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test.beforeEach(({ page }) => openApp(page));
 
@@ -33,7 +32,7 @@ test('a bottle keeps every field after a reload', async ({ page }) => {
   await expect(getField(page, 'Swatch')).toHaveValue('#B08D3C');
   await expect(getField(page, 'Notes')).toHaveValue('Shake well');
   await expect(page.getByRole('radio', { checked: true })).toHaveText(['Low', 'Metallic', 'Satin']);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
   await expect(getBottleRow(page, 'Old Gold')).toContainText(
     'Model Color · 70.878 · Metallic · 2 bottles',
   );
@@ -49,7 +48,7 @@ test('bad input gets inline errors and stays in the form', async ({ page }) => {
   await startAddingPaints(page, 'Type one in');
   await fillBottleForm(page, { swatchHex: '#12', quantity: -1 });
 
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
 
   await expect(page.getByRole('alert')).toHaveText([/a name/, /hex color/, /whole number/]);
   await expect(getField(page, 'Swatch')).toHaveValue('#12');
@@ -60,7 +59,7 @@ test('a duplicate paint is an inline error until its range differs', async ({ pa
   await startAddingPaints(page, 'Type one in');
   await fillBottleForm(page, { name: 'dawnstone', range: 'Layer' });
 
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
   await expect(page.getByText('You already have a paint')).toBeVisible();
   await expect(getField(page, 'Name')).toBeFocused();
 
@@ -106,7 +105,7 @@ test('leaving with unsaved edits asks first', async ({ page }) => {
   await startAddingPaints(page, 'Type one in');
   await fillBottleForm(page, { name: 'Moot Green' });
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
   await page.getByRole('button', { name: 'Keep editing' }).click();
 
   await expect(getField(page, 'Name')).toHaveValue('Moot Green');

@@ -1,3 +1,4 @@
+import { getButton, goBack } from './steps/controls';
 import { addBottle, editBottle, getBottleRow, openBottle, openPaintsTab } from './steps/paints';
 import { addMiniature, createProject } from './steps/projects';
 import { addLayer, choosePaint, createScheme, getLayerCards, openScheme } from './steps/schemes';
@@ -22,7 +23,7 @@ test.beforeEach(async ({ page }) => {
       ['Old Bone', 2],
     ],
   });
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
 });
 
 test('AC8 deleting a bottle in use names both layers, then removes it from them', async ({
@@ -32,7 +33,7 @@ test('AC8 deleting a bottle in use names both layers, then removes it from them'
   await expect(page.getByRole('dialog')).toContainText(/Cloak base\s*Crimson cloaks/);
   await expect(page.getByRole('dialog')).toContainText(/Cloak edges\s*Crimson cloaks/);
 
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await getButton(page, 'Delete').click();
 
   await expect(page.getByRole('radio', { name: 'All 1' })).toBeVisible();
   await openScheme(page, 'Crimson cloaks');

@@ -1,4 +1,5 @@
 import { addCatalogPaints, getCatalogRow, openCatalog } from './steps/catalog';
+import { goBack } from './steps/controls';
 import { getBottleRow, openPaintsTab } from './steps/paints';
 import { choosePaint, createScheme, getPartsField } from './steps/schemes';
 import { expect, test } from './support/fixtures';
@@ -34,7 +35,7 @@ test('leaving the catalog with ticked paints asks first', async ({ page }) => {
   await page.getByRole('searchbox').fill('wyldwood');
   await getCatalogRow(page, WYLDWOOD).click();
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
   await page.getByRole('button', { name: 'Keep editing' }).click();
 
   await page.getByRole('button', { name: 'Review' }).click();

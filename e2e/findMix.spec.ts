@@ -1,4 +1,5 @@
 import { ESTIMATE_CAVEAT } from '../domain/mixing';
+import { getButton, goBack } from './steps/controls';
 import { getMixCards } from './steps/mixes';
 import { addBottle, getBottleRow, openBottle } from './steps/paints';
 import { createScheme, draftLayer, getEstimate, getPartsField } from './steps/schemes';
@@ -77,8 +78,8 @@ test('a catalog paint sets the target and coverage without adding a bottle', asy
 
   await expect(page.getByRole('dialog').getByRole('radio', { name: 'Metallic' })).toBeChecked();
   await expect(getMixCards(page).first()).toContainText('Retributor Armour');
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Close').click();
+  await goBack(page);
   await expect(getBottleRow(page, 'Averland Sunset')).toBeVisible();
   await expect(getBottleRow(page, 'Auric Armour Gold')).toHaveCount(0);
 });

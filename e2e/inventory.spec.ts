@@ -1,3 +1,4 @@
+import { goBack } from './steps/controls';
 import { addBottle, getBottleRow } from './steps/paints';
 import { expect, test } from './support/fixtures';
 import { captureDownload, openApp } from './support/preview';
@@ -57,7 +58,7 @@ test.describe('To buy', () => {
     await page.getByRole('button', { name: 'Bought Khorne Red' }).click();
 
     await expect(page.getByText('Nothing to buy')).toBeVisible();
-    await page.getByRole('button', { name: 'Back' }).click();
+    await goBack(page);
     await expect(getBottleRow(page, 'Khorne Red')).toContainText(/2 bottles\s*Owned/);
   });
 
@@ -66,7 +67,7 @@ test.describe('To buy', () => {
 
     await page.getByRole('button', { name: 'Undo' }).click();
 
-    await page.getByRole('button', { name: 'Back' }).click();
+    await goBack(page);
     await expect(getBottleRow(page, 'Khorne Red')).toContainText(/Acrylic\s*Low/);
   });
 

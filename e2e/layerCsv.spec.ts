@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { goBack } from './steps/controls';
 import { chooseCsvFile, exportLayerCsv, openSchemeImport } from './steps/imports';
 import { addBottle, getBottleRow, openPaintsTab } from './steps/paints';
 import { addLayer, createScheme, getLayerCards } from './steps/schemes';
@@ -51,7 +52,7 @@ test('a friend’s scheme uses an owned bottle, a substitute and the wishlist', 
   await page.getByRole('button', { name: 'Add scheme' }).click();
 
   await expect(getLayerCards(page)).toContainText(['1 Scarlet + 3 Parchment + 0.5 Night Sky']);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
   await openPaintsTab(page);
   await expect(getBottleRow(page, 'Night Sky')).toContainText('Wishlist');
   await expect(getBottleRow(page, 'Old Bone')).toHaveCount(0);

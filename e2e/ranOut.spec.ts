@@ -1,4 +1,5 @@
 import { ESTIMATE_CAVEAT } from '../domain/mixing';
+import { getButton, goBack, selectOption } from './steps/controls';
 import {
   chooseSubstitute,
   getSubstituteRows,
@@ -18,9 +19,6 @@ import {
 } from './steps/schemes';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/preview';
-
-const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test.describe('a scheme whose third layer uses an empty bottle', () => {
   test.beforeEach(async ({ page }) => {
@@ -43,10 +41,10 @@ test.describe('a scheme whose third layer uses an empty bottle', () => {
     await addLayer(page, { paints: [['Mephiston Red', 1]], additives: [['Water', 1]] });
 
     await openSubstitutes(page, 'Mephiston Red');
-    await pressButton(page, 'Try a mix');
+    await getButton(page, 'Try a mix').click();
     await selectOption(page, 'Whole scheme');
     const recipe = '2 Evil Sunz Scarlet + 1 Khorne Red';
-    await pressButton(page, `Use this mix: ${recipe}`);
+    await getButton(page, `Use this mix: ${recipe}`).click();
 
     await expect(getLayerCards(page).nth(2)).toContainText(recipe);
     await expect(getLayerCards(page).last()).toContainText(`${recipe} + 3 Water`);
@@ -58,7 +56,7 @@ test.describe('a scheme whose third layer uses an empty bottle', () => {
     await chooseSubstitute(page, 'Evil Sunz Scarlet');
     await expect(getWarningChips(page, 'Mephiston Red')).toHaveCount(0);
 
-    await pressButton(page, 'Back');
+    await goBack(page);
     await openProject(page, 'Crimson Watch');
     await openCard(page, 'Captain Orla');
 
@@ -69,11 +67,11 @@ test.describe('a scheme whose third layer uses an empty bottle', () => {
     await openSubstitutes(page, 'Mephiston Red');
     await selectOption(page, 'Other brands');
 
-    await pressButton(page, 'Add Reaper Heraldic Red to wishlist');
+    await getButton(page, 'Add Reaper Heraldic Red to wishlist').click();
 
     await expect(page.getByText('Heraldic Red is on your wishlist.')).toBeVisible();
-    await pressButton(page, 'Close');
-    await pressButton(page, 'Back');
+    await getButton(page, 'Close').click();
+    await goBack(page);
     await openPaintsTab(page);
     await page.getByRole('radio', { name: 'Wishlist' }).click();
     await expect(getBottleRow(page, 'Heraldic Red')).toBeVisible();
@@ -82,7 +80,7 @@ test.describe('a scheme whose third layer uses an empty bottle', () => {
   test('any bottle can be picked by hand', async ({ page }) => {
     await openSubstitutes(page, 'Mephiston Red');
 
-    await pressButton(page, 'Pick any bottle');
+    await getButton(page, 'Pick any bottle').click();
     await choosePaint(page, 'Leadbelcher');
 
     await expect(getLayerCards(page).nth(2)).toContainText('Leadbelcher');
@@ -111,7 +109,7 @@ test.describe('a layer being edited', () => {
     await addBottle(page, { name: 'Home Thinner' });
     await createScheme(page, 'Glazes');
     await draftLayer(page, {});
-    await pressButton(page, 'Add additive');
+    await getButton(page, 'Add additive').click();
     await choosePaint(page, 'Studio Medium');
     await getPartsField(page, 'Studio Medium').fill('3');
 
