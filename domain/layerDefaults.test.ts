@@ -33,8 +33,8 @@ describe('guessLayerType', () => {
 });
 
 describe('createSinglePaintRecipe', () => {
-  it('makes a varnish an additive', () => {
-    const bottle = buildBottle({ name: 'Matt Varnish', swatchHex: null });
+  it.each([null, '#FFFFFF'])('makes a varnish with the swatch %j an additive', swatchHex => {
+    const bottle = buildBottle({ name: 'Matt Varnish', paintType: 'technical', swatchHex });
 
     expect(createSinglePaintRecipe(bottle, '', [])).toMatchObject({
       ingredients: [],

@@ -1,6 +1,6 @@
 import type { Paint } from './bottle';
-import { derivePaintTraits } from './catalog/paintTraits';
 import type { LayerFields, LayerType } from './layer';
+import { isColorless } from './paintKind';
 import { EMPTY_RECIPE_DRAFT, type RecipeDraft } from './recipe';
 import { foldText } from './text';
 
@@ -50,8 +50,7 @@ export function createSinglePaintRecipe<Source extends Paint>(
   area: string,
   previousLayers: readonly Pick<LayerFields, 'type' | 'area'>[],
 ): RecipeDraft<Source> {
-  const isAdditive = bottle.swatchHex === null && derivePaintTraits(bottle).isAdditive;
-  const rows = isAdditive
+  const rows = isColorless(bottle)
     ? { additives: [{ bottle, label: '', parts: 1 }] }
     : { ingredients: [{ bottle, parts: 1 }] };
   return {
