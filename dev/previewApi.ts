@@ -4,7 +4,7 @@ import type { Platform } from '../platform/ports';
 export const SAMPLE_DATA_QUERY = '?sample-data';
 
 /** The preview's controls, for journeys and the browser console. */
-export interface PreviewApi {
+interface PreviewApi {
   /** The stand-ins that the app is running on. */
   platform: Platform;
   setPhotoAccessDenied(isDenied: boolean): void;

@@ -1,5 +1,5 @@
 import type { BottleFields } from '../domain/bottle';
-import { UserFacingError } from '../domain/errors';
+import { UserFacingError, getUserFacingMessage } from '../domain/errors';
 import { partitionResults } from '../domain/imports/importRow';
 import { type CsvTable, parseCsvTable } from './csv/csvTable';
 import { MAX_CSV_BYTES, TOO_LARGE_MESSAGE, decodeCsv } from './csv/decodeCsv';
@@ -19,7 +19,7 @@ export interface InventoryDocument {
   layout: InventoryLayout;
 }
 
-export interface InventoryContent {
+interface InventoryContent {
   rows: BottleFields[];
   /** `line` is null when the whole file is refused. */
   problems: { line: number | null; message: string }[];
@@ -76,7 +76,7 @@ export function readInventory(bytes: Uint8Array): InventoryContent {
     );
     return { rows: rows.map(row => row.fields), problems };
   } catch (error) {
-    const message = error instanceof UserFacingError ? error.message : 'Couldn’t read this file.';
+    const message = getUserFacingMessage(error, 'Couldn’t read this file.');
     return { rows: [], problems: [{ line: null, message }] };
   }
 }

@@ -2,7 +2,7 @@ import { UserFacingError } from '../domain/errors';
 import { getComparisonKey } from '../domain/imports/comparisonKey';
 import type { SharedScheme } from '../domain/imports/sharedScheme';
 import { MAX_MIX_ROW_COUNT } from '../domain/recipe';
-import { MAX_LAYER_COUNT } from '../domain/scheme';
+import { validateLayerCount } from '../domain/scheme';
 import { createIntegerSchema, nameSchema, notesSchema } from '../domain/validation';
 import { readNumber, readText } from './csv/cellValues';
 import { type CsvRecord, assertNoExtraCells, parseCsvTable } from './csv/csvTable';
@@ -93,9 +93,7 @@ export function readScheme(bytes: Uint8Array): SharedScheme {
       'This is not a Layer CSV. Ask your friend to open the scheme in Ferrule and choose Export, then Layer CSV.',
     );
   }
-  if (records.length > MAX_LAYER_COUNT) {
-    throw new UserFacingError(`A scheme holds at most ${MAX_LAYER_COUNT} layers.`);
-  }
+  validateLayerCount(records.length);
   const headerKeys = header.cells.map(getComparisonKey);
   const groups = detectMixColumnGroups(headerKeys);
   const rows = records

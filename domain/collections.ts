@@ -21,6 +21,13 @@ export function uniqueBy<Item>(items: readonly Item[], getKey: (item: Item) => u
   return [...groupBy(items, getKey).values()].flatMap(group => group.slice(0, 1));
 }
 
+/** Only the last chunk can have fewer than `size` items. */
+export function splitIntoChunks<Item>(items: readonly Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }

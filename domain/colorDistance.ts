@@ -1,13 +1,13 @@
 import { convertRgbToLab65, differenceCiede2000 } from 'culori/fn';
 import { type Rgb, toRgb } from './hex';
 
-/** Beyond this CIEDE2000 difference, one color cannot stand in for another. */
-const MAX_REACHABLE_DISTANCE = 5;
+/** Beyond this CIEDE2000 difference, one color cannot substitute for another. */
+const DISTANCE_TOLERANCE = 5;
 
 const DISTANCE_LABELS = [
   { maxDistance: 1.5, label: 'Very close' },
   { maxDistance: 3, label: 'Fairly close' },
-  { maxDistance: MAX_REACHABLE_DISTANCE, label: 'Slightly different' },
+  { maxDistance: DISTANCE_TOLERANCE, label: 'Slightly different' },
   { maxDistance: 12, label: 'Clearly different' },
 ];
 
@@ -66,8 +66,8 @@ export function findNearestByColor<Item>(
   return nearest;
 }
 
-export function isWithinReach(distance: number): boolean {
-  return distance <= MAX_REACHABLE_DISTANCE;
+export function isWithinTolerance(distance: number): boolean {
+  return distance <= DISTANCE_TOLERANCE;
 }
 
 export function describeDistance(distance: number): string {

@@ -9,7 +9,7 @@ export type HandbookStage = (typeof HANDBOOK_STAGES)[number];
 /** Stored ticks refer to an article's `id` and a check's `key`, so neither may ever change. */
 export type HandbookArticle = (typeof articles)[number];
 
-export interface CheckProgress {
+interface CheckProgress {
   checkCount: number;
   doneCheckCount: number;
 }

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from './collections';
 import { type Entities, TABLE_NAMES, type TableName } from './entities';
 
 /** Every stored record, by table name. */
@@ -34,13 +35,12 @@ export const ROWS_PER_BATCH = 200;
 
 /** Parents come before their children. */
 export function splitIntoBatches(library: Library): RowBatch[] {
-  return TABLE_NAMES.flatMap(tableName => {
-    const rows = library[tableName];
-    return Array.from({ length: Math.ceil(rows.length / ROWS_PER_BATCH) }, (_, index) => ({
+  return TABLE_NAMES.flatMap(tableName =>
+    splitIntoChunks<Entities[TableName]>(library[tableName], ROWS_PER_BATCH).map(rows => ({
       tableName,
-      rows: rows.slice(index * ROWS_PER_BATCH, (index + 1) * ROWS_PER_BATCH),
-    }));
-  });
+      rows,
+    })),
+  );
 }
 
 export function appendBatch<Name extends TableName>(

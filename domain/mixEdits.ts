@@ -69,7 +69,7 @@ export function substituteBottle<Source extends Identified>(
   const isReplaced = (row: { bottle: Source | null }) => row.bottle?.id === bottleId;
   const substituteParts = sumParts(substitutes);
   const replacedParts = sumParts([...mix.ingredients, ...mix.additives].filter(isReplaced));
-  const factor = substitutes.length > 1 ? getWholeNumberFactor(replacedParts, substituteParts) : 1;
+  const factor = substitutes.length > 1 ? getIntegerFactor(replacedParts, substituteParts) : 1;
 
   function substituteRow<Row extends { bottle: Source | null; parts: number | null }>(
     row: Row,
@@ -93,7 +93,7 @@ export function substituteBottle<Source extends Identified>(
 }
 
 /** The smallest integer that makes `parts` a multiple of `divisor`. */
-function getWholeNumberFactor(parts: number, divisor: number): number {
+function getIntegerFactor(parts: number, divisor: number): number {
   return (
     toHundredths(divisor) / getGreatestCommonDivisor(toHundredths(divisor), toHundredths(parts))
   );

@@ -11,7 +11,7 @@ const MAX_TOTAL_PARTS = 10;
 /** Paint models disagree most about mixes of distant colors, so only near bottles are tried. */
 const CANDIDATE_COUNT = 16;
 /** How many colors the candidates are chosen from. */
-const SHORTLIST_COUNT = 100;
+const PREFILTER_COUNT = 100;
 /** How many mixes of each size the search extends by another part. */
 const BEAM_WIDTH = 8;
 
@@ -52,7 +52,7 @@ function mapChannels(channels: Rgb, convertChannel: (channel: number) => number)
 }
 
 /** Keeps the colors nearest in sRGB, which costs a fraction of CIEDE2000 in a large inventory. */
-function shortlistBottles(targetHex: string, bottles: readonly BottleColor[]): BottleColor[] {
+function prefilterBottles(targetHex: string, bottles: readonly BottleColor[]): BottleColor[] {
   const target = toRgb(targetHex);
   const squaredDistances = bottles.map(bottle => {
     const rgb = toRgb(bottle.hex);
@@ -61,14 +61,14 @@ function shortlistBottles(targetHex: string, bottles: readonly BottleColor[]): B
     const blue = rgb[2] - target[2];
     return red * red + green * green + blue * blue;
   });
-  const limit = new Uint32Array(new Set(squaredDistances)).sort()[SHORTLIST_COUNT] ?? Infinity;
+  const limit = new Uint32Array(new Set(squaredDistances)).sort()[PREFILTER_COUNT] ?? Infinity;
   return bottles.filter((_, index) => (squaredDistances[index] ?? 0) < limit);
 }
 
 function selectCandidates(targetHex: string, bottles: readonly BottleColor[]): Candidate[] {
   const getHex = (bottle: BottleColor) => bottle.hex;
-  const shortlist = uniqueBy(shortlistBottles(targetHex, bottles), getHex);
-  return findNearestByColor(targetHex, shortlist, getHex, CANDIDATE_COUNT).map(({ item }) => {
+  const nearBottles = uniqueBy(prefilterBottles(targetHex, bottles), getHex);
+  return findNearestByColor(targetHex, nearBottles, getHex, CANDIDATE_COUNT).map(({ item }) => {
     const rgb = toRgb(item.hex);
     return { ...item, rgb, ksRatios: mapChannels(rgb, toKsRatio) };
   });

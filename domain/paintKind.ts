@@ -2,7 +2,7 @@ import { type Paint, getCoverage } from './bottle';
 import { derivePaintTraits } from './catalog/paintTraits';
 
 /** What a product is used for. Only a `color` is mixed by parts. */
-export type PaintKind =
+type PaintKind =
   'color' | 'primer' | 'spray' | 'technical' | 'medium' | 'effectMedium' | 'varnish' | 'solvent';
 
 /** The first pattern found in the name decides. Varnishes have trade names, so they are the rest. */

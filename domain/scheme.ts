@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { UserFacingError } from './errors';
 import { formatCount } from './text';
 import { MAX_NAME_LENGTH, idSchema, nameSchema, notesSchema, timestampsShape } from './validation';
 
@@ -14,6 +15,12 @@ export interface SchemeSummary extends Pick<Scheme, 'id' | 'name'> {
   /** Each layer's estimate, in order. */
   predictedHexes: (string | null)[];
   miniatureCount: number;
+}
+
+export function validateLayerCount(layerCount: number): void {
+  if (layerCount > MAX_LAYER_COUNT) {
+    throw new UserFacingError(`A scheme holds at most ${MAX_LAYER_COUNT} layers.`);
+  }
 }
 
 /** Appends " (suffix)", truncating `name` so that the result is still a valid name. */

@@ -2,7 +2,7 @@ import { type Bottle, type Coverage, type Paint, getCoverage, isInStock } from '
 import { normalizeBrandName } from './catalog/brands';
 import type { CatalogPaint } from './catalog/catalog';
 import { getRequired, groupBy, indexById } from './collections';
-import { findNearestByColor, getColorDistance, isWithinReach } from './colorDistance';
+import { findNearestByColor, getColorDistance, isWithinTolerance } from './colorDistance';
 import type { InventoryLookup } from './inventory';
 import { findMixes } from './mixFinder';
 import { filterComparablePaints, getPaintKind, isColorless } from './paintKind';
@@ -36,7 +36,7 @@ export interface MixRequest {
   excludedBottleId?: string;
 }
 
-/** Any varnish can stand in for a varnish, but a color must share a word, such as "red". */
+/** Any varnish can replace a varnish, but a color must share a word, such as "red". */
 function rankByName<Item extends Paint>(original: Paint, paints: readonly Item[]): Item[] {
   const originalWords = new Set(
     splitWords(original.name).filter(word => !STOP_WORDS.includes(word)),
@@ -79,7 +79,7 @@ export function findStockSubstitutes(
 
 /**
  * The nearest comparable paint to buy from each other brand, nearest first. A store carries only
- * some brands, so the list continues past SUBSTITUTE_COUNT until the colors are out of reach.
+ * some brands, so the list continues past SUBSTITUTE_COUNT while the distance is within tolerance.
  */
 export function findCatalogSubstitutes(
   original: Paint,
@@ -100,7 +100,7 @@ export function findCatalogSubstitutes(
     .map(({ paint }) => paint);
   return rankSubstitutes(original, nearestOfEachBrand, nearestOfEachBrand.length).filter(
     ({ distance }, index) =>
-      index < SUBSTITUTE_COUNT || distance === null || isWithinReach(distance),
+      index < SUBSTITUTE_COUNT || distance === null || isWithinTolerance(distance),
   );
 }
 
@@ -108,7 +108,7 @@ function isMixable(bottle: Bottle): bottle is Bottle & { swatchHex: string } {
   return isInStock(bottle) && bottle.swatchHex !== null && getPaintKind(bottle) === 'color';
 }
 
-/** The mixes of bottles in stock that reach the target, or come about as near as the best. */
+/** The mixes of bottles in stock that are within tolerance, or about as near as the best. */
 export function findStockMixes(
   { targetHex, coverage, excludedBottleId }: MixRequest,
   bottles: readonly Bottle[],
@@ -127,5 +127,5 @@ export function findStockMixes(
     })),
   }));
   const maxDistance = (mixes[0]?.distance ?? 0) + ALTERNATIVE_MIX_MARGIN;
-  return mixes.filter(({ distance }) => isWithinReach(distance) || distance <= maxDistance);
+  return mixes.filter(({ distance }) => isWithinTolerance(distance) || distance <= maxDistance);
 }

@@ -15,7 +15,7 @@ function cleanText(text: string): string {
 }
 
 /** Trimmed text that may be empty. `maxLength` counts code points. */
-export function createTextSchema(maxLength: number) {
+function createTextSchema(maxLength: number) {
   return z.string().check(
     z.overwrite(cleanText),
     z.refine(

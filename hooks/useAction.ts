@@ -2,13 +2,14 @@ import { hashKey, useMutation } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { useServiceContext } from '../contexts/ServicesContext';
-import { UserFacingError } from '../domain/errors';
+import { getUserFacingMessage } from '../domain/errors';
 import type { ServiceContext } from '../services/context';
 
 export const SAVE_FAILED_MESSAGE = 'Couldn’t save. Nothing was changed.';
 export const EXPORT_FAILED_MESSAGE = 'Couldn’t export. Nothing was shared.';
 
-const DOUBLE_TAP_MS = 400;
+/** Longer than the gap between the taps of a double tap. */
+export const DOUBLE_TAP_MS = 400;
 
 interface ActionCallbacks<Result> {
   onSuccess?: (result: Result) => void;
@@ -55,7 +56,7 @@ export function useAction<Result, Input = void>(
         (error: unknown) => {
           call.ignoreRepeatsUntil = 0;
           showToast({
-            message: error instanceof UserFacingError ? error.message : failureMessage,
+            message: getUserFacingMessage(error, failureMessage),
             isError: true,
           });
           onError?.();

@@ -43,7 +43,7 @@ export function useSaveBackup(): BackupFlow {
 
 export function useRestoreBackup(): RestoreFlow {
   const context = useServiceContext();
-  return useRestoreFlow(context.platform, (backup, monitor) =>
-    restoreBackup(context, backup, monitor),
+  return useRestoreFlow(context.platform, (backup, options) =>
+    restoreBackup(context, backup, options),
   );
 }

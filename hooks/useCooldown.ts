@@ -1,7 +1,5 @@
 import { useEffect, useState } from 'react';
-
-/** Longer than the gap between the taps of a double tap. */
-const COOLDOWN_MS = 400;
+import { DOUBLE_TAP_MS } from './useAction';
 
 /** For a button whose target changes with each tap, so that a double tap would act on two. */
 export function useCooldown(): { isCoolingDown: boolean; startCooldown: () => void } {
@@ -9,7 +7,7 @@ export function useCooldown(): { isCoolingDown: boolean; startCooldown: () => vo
 
   useEffect(() => {
     if (isCoolingDown) {
-      const timer = setTimeout(() => setIsCoolingDown(false), COOLDOWN_MS);
+      const timer = setTimeout(() => setIsCoolingDown(false), DOUBLE_TAP_MS);
       return () => clearTimeout(timer);
     }
   }, [isCoolingDown]);

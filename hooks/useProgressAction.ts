@@ -3,7 +3,7 @@ import type { ProgressListener } from '../platform/ports';
 import type { ServiceContext } from '../services/context';
 import { type Action, useAction } from './useAction';
 
-export interface ProgressAction<Input, Result> extends Action<Input, Result> {
+interface ProgressAction<Input, Result> extends Action<Input, Result> {
   /** From 0 to 1 while the action is pending. */
   progress: number;
 }

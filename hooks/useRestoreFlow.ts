@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useFeedback } from '../contexts/FeedbackContext';
-import { UserFacingError } from '../domain/errors';
+import { getUserFacingMessage } from '../domain/errors';
 import type { TimeSliceOptions } from '../domain/timeSlicing';
 import type { Platform } from '../platform/ports';
 import { type VerifiedBackup, discardBackup, pickBackup } from '../services/backup/pickBackup';
@@ -57,7 +57,7 @@ export function useRestoreFlow(
     } catch (error) {
       setStep(IDLE);
       if (!signal.aborted) {
-        const message = error instanceof UserFacingError ? error.message : RESTORE_FAILED_MESSAGE;
+        const message = getUserFacingMessage(error, RESTORE_FAILED_MESSAGE);
         showToast({ message, isError: true });
       }
     } finally {

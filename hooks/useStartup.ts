@@ -57,8 +57,8 @@ export function useStartup(platform: Platform): { state: StartupState; reopen: (
 export function useDatabaseRecovery(platform: Platform, onReplaced: () => void) {
   const { showToast } = useFeedback();
   const [isResetting, setIsResetting] = useState(false);
-  const restoreFlow = useRestoreFlow(platform, (backup, monitor) =>
-    restoreOverUnreadableDatabase(platform, backup, monitor).then(onReplaced),
+  const restoreFlow = useRestoreFlow(platform, (backup, options) =>
+    restoreOverUnreadableDatabase(platform, backup, options).then(onReplaced),
   );
 
   function resetDatabase() {

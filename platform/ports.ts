@@ -90,7 +90,6 @@ export interface ZipEntry {
   name: string;
   /** Uncompressed size in bytes. */
   size: number;
-  isDirectory: boolean;
 }
 
 export interface ZipPort {

@@ -23,7 +23,7 @@ export function createFflateZip(files: BinaryFileSystem): ZipPort {
       const entries: ZipEntry[] = [];
       unzipSync(await files.readBytes(path), {
         filter({ name, originalSize }) {
-          entries.push({ name, size: originalSize, isDirectory: name.endsWith('/') });
+          entries.push({ name, size: originalSize });
           return false;
         },
       });

@@ -1,24 +1,17 @@
 import { addTypedStep } from '../services/brushSteps/typedSteps';
 import { setDeskStep } from '../services/brushSteps/stepProgress';
-import { addPhoto, setCoverPhoto } from '../services/photos/photos';
-import { pickPhoto } from '../services/photos/pickedPhotos';
+import { setCoverPhoto } from '../services/photos/photos';
 import { updateSettings } from '../services/settings/settings';
 import { addBottle, addScheme, buildRecipe } from './builders';
+import { addOwnedPhoto } from './photoBuilders';
 import { addMiniature, addProject, countModels, readSteps, tickStep } from './projectBuilders';
 import { JPEG_BYTES } from './scriptedPickers';
 import { createTestContext, writeRows } from './testContext';
 
 /** The caption is part of the file, so that every photo has different bytes. */
-async function addCaptionedPhoto(context, ownerType, owner, kind, caption) {
-  context.platform.photoPicker.nextPick = {
-    content: Buffer.concat([JPEG_BYTES, Buffer.from(caption)]),
-  };
-  const { pickedPhoto } = await pickPhoto(context);
-  return addPhoto(context, {
-    owner: { ownerType, ownerId: owner.id },
-    pickedPhoto,
-    fields: { kind, caption },
-  });
+function addCaptionedPhoto(context, ownerType, owner, kind, caption) {
+  const content = Buffer.concat([JPEG_BYTES, Buffer.from(caption)]);
+  return addOwnedPhoto(context, ownerType, owner, { content, kind, caption });
 }
 
 async function addSchemes(context) {

@@ -19,7 +19,7 @@ import {
 } from './scriptedPickers';
 
 /** To make a port fail, spy on it: `jest.spyOn(platform.files, 'writeText')`. */
-export interface TestPlatform extends Platform {
+interface TestPlatform extends Platform {
   databases: MemoryDatabases;
   files: MemoryFileSystem;
   photoPicker: ScriptedPhotoPicker;

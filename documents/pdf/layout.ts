@@ -1,4 +1,5 @@
 import fonts from '../../assets/pdfFonts.json';
+import { splitIntoChunks } from '../../domain/collections';
 import { joinDetails } from '../../domain/text';
 import { formatDate } from '../../domain/time';
 import { type Html, type HtmlContent, html } from './html';
@@ -78,11 +79,10 @@ export function renderGridRows(
   cells: readonly Html[],
   { columnCount }: { columnCount: number },
 ): Html[] {
-  return Array.from({ length: Math.ceil(cells.length / columnCount) }, (_, rowIndex) => {
+  return splitIntoChunks(cells, columnCount).map(row => {
     const rowCells = Array.from(
       { length: columnCount },
-      (_, columnIndex) =>
-        html`<div class="fill">${cells[rowIndex * columnCount + columnIndex] ?? null}</div>`,
+      (_, columnIndex) => html`<div class="fill">${row[columnIndex] ?? null}</div>`,
     );
     return html`<div class="unbreakable"><div class="columns grid-row">${rowCells}</div></div>`;
   });

@@ -4,7 +4,7 @@ import { ADDITIVE_RULES, METALLIC_RULES, PAINT_TYPE_RULES, type TraitRule } from
 
 type PaintLabel = Pick<Paint, 'brand' | 'range' | 'name'>;
 
-export interface PaintTraits extends Pick<Paint, 'paintType' | 'finish'> {
+interface PaintTraits extends Pick<Paint, 'paintType' | 'finish'> {
   /** A medium, thinner or varnish, which has no color of its own. */
   isAdditive: boolean;
 }

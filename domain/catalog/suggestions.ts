@@ -6,13 +6,13 @@ import { listCatalogRanges } from './catalogFilter';
 
 type BrandRange = Pick<Paint, 'brand' | 'range'>;
 
-function removeRepeats(values: string[]): string[] {
+function removeDuplicates(values: string[]): string[] {
   return uniqueBy(values.filter(Boolean), foldText);
 }
 
 /** The painter's own brands, then the catalog's. */
 export function listBrandSuggestions(inventory: readonly BrandRange[]): string[] {
-  return removeRepeats([...inventory.map(row => row.brand), ...CATALOG_BRANDS]);
+  return removeDuplicates([...inventory.map(row => row.brand), ...CATALOG_BRANDS]);
 }
 
 /** The painter's own ranges of `brand`, then the catalog's. */
@@ -22,7 +22,7 @@ export function listRangeSuggestions(
   brand: string,
 ): string[] {
   const brandKey = foldText(brand);
-  return removeRepeats([
+  return removeDuplicates([
     ...inventory.filter(row => foldText(row.brand) === brandKey).map(row => row.range),
     ...listCatalogRanges(catalog, normalizeBrandName(brand)),
   ]);

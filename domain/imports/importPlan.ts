@@ -57,13 +57,13 @@ function mergeBottles(first: BottleFields, second: BottleFields): BottleFields |
   ) {
     return null;
   }
-  const isSecondBetterStocked =
+  const hasSecondMoreStock =
     BOTTLE_STATUSES.indexOf(second.status) < BOTTLE_STATUSES.indexOf(first.status);
   return {
     ...first,
     code: first.code || second.code,
     swatchHex: first.swatchHex ?? second.swatchHex,
-    status: isSecondBetterStocked ? second.status : first.status,
+    status: hasSecondMoreStock ? second.status : first.status,
     quantity,
     notes,
   };

@@ -26,7 +26,7 @@ export const zip: ZipPort = {
 
   async listEntries(path) {
     const entries = await ZipArchive.listContents(path);
-    return entries.map(({ path: name, size, isDirectory }) => ({ name, size, isDirectory }));
+    return entries.map(({ path: name, size }) => ({ name, size }));
   },
 
   extractZip: ({ path, targetDirectory, onProgress }) =>

@@ -1,5 +1,5 @@
 import Tag from '../../components/Tag';
-import { describeDistance, isWithinReach } from '../../domain/colorDistance';
+import { describeDistance, isWithinTolerance } from '../../domain/colorDistance';
 
 interface Props {
   distance: number;
@@ -7,6 +7,9 @@ interface Props {
 
 export default function DistanceTag({ distance }: Props) {
   return (
-    <Tag label={describeDistance(distance)} tone={isWithinReach(distance) ? 'good' : 'caution'} />
+    <Tag
+      label={describeDistance(distance)}
+      tone={isWithinTolerance(distance) ? 'good' : 'caution'}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Notice from '../../components/Notice';
 import StateMessage from '../../components/StateMessage';
 import type { Bottle } from '../../domain/bottle';
-import { isWithinReach } from '../../domain/colorDistance';
+import { isWithinTolerance } from '../../domain/colorDistance';
 import type { MixIngredient } from '../../domain/recipe';
 import { type MixRequest, findStockMixes } from '../../domain/substitutes';
 import MixCard from './MixCard';
@@ -34,7 +34,7 @@ export default function MixList({
       />
     );
   }
-  const isReachable = mixes.some(mix => isWithinReach(mix.distance));
+  const isReachable = mixes.some(mix => isWithinTolerance(mix.distance));
   return (
     <View className="gap-3">
       {!isReachable && (

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { type Bottle, formatPaintOrigin } from '../../domain/bottle';
-import { isWithinReach } from '../../domain/colorDistance';
+import { isWithinTolerance } from '../../domain/colorDistance';
 import { findStockSubstitutes } from '../../domain/substitutes';
 import { joinDetails } from '../../domain/text';
 import SubstituteList from './SubstituteList';
@@ -21,7 +21,7 @@ export default function StockSubstitutes({ original, bottles, onChoose, onShowMi
   const nearestDistance = substitutes[0]?.distance ?? 0;
   return (
     <>
-      {onShowMixes && !isWithinReach(nearestDistance) && (
+      {onShowMixes && !isWithinTolerance(nearestDistance) && (
         <Notice tone="caution" message="No single bottle is close.">
           <Button label="Try a mix" variant="text" onPress={onShowMixes} />
         </Notice>

@@ -17,7 +17,7 @@ import {
 } from '../schemes/layerRecipes';
 
 /** Returns the bottles that exist, by paint key. */
-export async function findBottlesByPaintKey(
+async function findBottlesByPaintKey(
   store: StoreReader,
   paintKeys: readonly string[],
 ): Promise<Map<string, Bottle>> {

@@ -8,7 +8,7 @@ import type { ServiceContext } from '../context';
 import { editMiniature } from '../projects/miniatureWrites';
 import { readMiniatureDetail } from '../projects/projectReads';
 
-export interface RequiredBottle extends RecipeBottle {
+interface RequiredBottle extends RecipeBottle {
   /** Null for a bottle of a frozen step that has since been deleted. */
   status: BottleStatus | null;
 }

@@ -1,7 +1,7 @@
 import { getDataRecords, isCompleteLayout } from '../../documents/inventory/inventoryLayout';
 import { readInventoryRecord } from '../../documents/inventory/readInventoryRecord';
 import { type InventoryDocument, parseInventoryFile } from '../../documents/inventoryImport';
-import { sumBy } from '../../domain/collections';
+import { splitIntoChunks, sumBy } from '../../domain/collections';
 import { createCatalogLookup } from '../../domain/imports/catalogLookup';
 import type { ImportPlan, InventoryReview } from '../../domain/imports/importPlan';
 import { partitionResults } from '../../domain/imports/importRow';
@@ -71,9 +71,7 @@ export function importInventory(
   signal?: AbortSignal,
 ): Promise<number> {
   const bottles = [...additions.values()].map(candidate => candidate.fields);
-  const batches = Array.from({ length: Math.ceil(bottles.length / ROWS_PER_BATCH) }, (_, index) =>
-    bottles.slice(index * ROWS_PER_BATCH, (index + 1) * ROWS_PER_BATCH),
-  );
+  const batches = splitIntoChunks(bottles, ROWS_PER_BATCH);
   return repository.runTransaction(async store => {
     const results = await mapInTimeSlices(batches, batch => ensureBottles(store, batch), {
       onProgress,

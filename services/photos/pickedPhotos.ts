@@ -15,7 +15,7 @@ export interface PickedPhoto {
   previewUri: string;
 }
 
-export type PhotoPick =
+type PhotoPick =
   { outcome: 'picked'; pickedPhoto: PickedPhoto } | { outcome: 'cancelled' | 'denied' };
 
 async function inspectPickedFile(files: FileSystemPort, path: string): Promise<PickedPhoto> {

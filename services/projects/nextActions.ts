@@ -10,7 +10,7 @@ import type { ServiceContext } from '../context';
 import { editMiniature } from './miniatureWrites';
 
 /** The rows that completing a next action changed, as they were before. */
-export type NextActionSnapshot =
+type NextActionSnapshot =
   | { source: 'project'; project: Project }
   | { source: 'miniature'; miniature: Miniature }
   | { source: 'step'; miniature: Miniature; step: BrushStep };

@@ -7,7 +7,7 @@ import type { ProjectSummary } from '../../domain/projectSummaries';
 import type { StoreReader } from '../../storage/repository';
 import { readLayerRecipes } from '../schemes/layerRecipes';
 
-export interface ProjectDetail extends Pick<ProjectSummary, 'progress' | 'nextAction'> {
+interface ProjectDetail extends Pick<ProjectSummary, 'progress' | 'nextAction'> {
   project: Project;
   miniatures: MiniatureDetail[];
 }

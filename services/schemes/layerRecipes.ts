@@ -13,7 +13,7 @@ import { getSavedScaling } from '../../domain/recipeLines';
 import { parseInput } from '../../domain/validation';
 import type { Filter, Store, StoreReader } from '../../storage/repository';
 
-export type LayerDraft = RecipeDraft<Bottle> & Pick<Layer, 'id' | 'schemeId' | 'position'>;
+type LayerDraft = RecipeDraft<Bottle> & Pick<Layer, 'id' | 'schemeId' | 'position'>;
 
 /** Joins layers with their rows and bottles, in scheme and position order. */
 export async function readLayerRecipes(

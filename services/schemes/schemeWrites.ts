@@ -1,14 +1,13 @@
 import type { Bottle } from '../../domain/bottle';
 import { assignPositions } from '../../domain/collections';
-import { UserFacingError } from '../../domain/errors';
 import { createId } from '../../domain/ids';
 import type { Photo } from '../../domain/photo';
 import type { RecipeDraft } from '../../domain/recipe';
 import {
-  MAX_LAYER_COUNT,
   type Scheme,
   type SchemeFields,
   schemeFieldsSchema,
+  validateLayerCount,
 } from '../../domain/scheme';
 import { createTimestamps, getTimestamp } from '../../domain/time';
 import { parseInput } from '../../domain/validation';
@@ -38,9 +37,7 @@ export async function insertLayers(
   index?: number,
 ): Promise<void> {
   const layers = await store.layers.findMany({ schemeId });
-  if (layers.length + newLayers.length > MAX_LAYER_COUNT) {
-    throw new UserFacingError(`A scheme holds at most ${MAX_LAYER_COUNT} layers.`);
-  }
+  validateLayerCount(layers.length + newLayers.length);
   const start = index ?? layers.length;
   await store.layers.upsertMany(
     layers.slice(start).map(layer => ({ ...layer, position: layer.position + newLayers.length })),

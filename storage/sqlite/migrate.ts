@@ -4,7 +4,7 @@ import type { Database } from './database';
 import { INITIAL_SCHEMA } from './migrations/001-initial-schema';
 
 /** Single statements: the phone's binding silently ignores all but the first in a string. */
-export type Migration = readonly string[];
+type Migration = readonly string[];
 
 /** Append only. `PRAGMA user_version` counts the migrations that a database has run. */
 export const MIGRATIONS: readonly Migration[] = [INITIAL_SCHEMA];

@@ -1,4 +1,5 @@
 import { type Kysely, type SqlBool, sql } from 'kysely';
+import { splitIntoChunks } from '../../domain/collections';
 import type { Entities, TableName } from '../../domain/entities';
 import type { Table } from '../repository';
 import type { SqlRow } from '../sqlConnection';
@@ -82,8 +83,8 @@ export function createTable<Name extends TableName>(
     },
 
     async upsertMany(rows) {
-      for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-        const values = rows.slice(start, start + ROWS_PER_INSERT).map(encodeRow);
+      for (const chunk of splitIntoChunks(rows, ROWS_PER_INSERT)) {
+        const values = chunk.map(encodeRow);
         const updatedColumns = Object.keys(values[0] ?? {}).filter(column => column !== 'id');
         const updates = Object.fromEntries(
           updatedColumns.map(column => [column, sql.ref(`excluded.${column}`)]),

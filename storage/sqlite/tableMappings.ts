@@ -25,7 +25,7 @@ export interface DatabaseSchema extends Omit<
   checklistTicks: Omit<ChecklistTick, 'done'> & { done: number };
 }
 
-export interface TableMapping<Row> {
+interface TableMapping<Row> {
   /** Each field of the entity is a column of the same name. */
   schema: { shape: Record<keyof Row, unknown> };
   orderBy: string;

@@ -12,7 +12,7 @@ const PARTIAL_PATH_GETTERS = {
 
 export const PARTIAL_CONTENT = 'partial content';
 
-export interface Failure {
+interface Failure {
   /** Counts SQL statements and port calls, from 0. */
   operationIndex: number;
   /** Every later operation fails too, as when the disk is gone or the process is killed. */

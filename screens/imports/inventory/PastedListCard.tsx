@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import TextField from '../../../components/TextField';
 import { type InventoryDocument, parseInventoryList } from '../../../documents/inventoryImport';
-import { UserFacingError } from '../../../domain/errors';
+import { getUserFacingMessage } from '../../../domain/errors';
 import SourceCard from '../SourceCard';
 
 const EXAMPLE_LIST = 'Abaddon Black\n2x Nuln Oil\nVallejo Bonewhite';
@@ -24,7 +24,7 @@ export default function PastedListCard({ text, onChangeText, onSubmit }: Props) 
     try {
       onSubmit(parseInventoryList(text));
     } catch (error) {
-      setRefusal(error instanceof UserFacingError ? error.message : 'Couldn’t read this list.');
+      setRefusal(getUserFacingMessage(error, 'Couldn’t read this list.'));
     }
   }
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import GroupHeading from '../../../components/GroupHeading';
 import PaintRow from '../../../components/PaintRow';
 import { type Bottle, type Paint, isInStock } from '../../../domain/bottle';
-import { findNearestByColor, isWithinReach } from '../../../domain/colorDistance';
+import { findNearestByColor, isWithinTolerance } from '../../../domain/colorDistance';
 import { filterComparablePaints } from '../../../domain/paintKind';
 import { useBottlesQuery } from '../../../hooks/useBottles';
 
@@ -27,7 +27,7 @@ export default function NearestBottles({ paint, onChoose }: Props) {
       bottle => bottle.swatchHex,
       NEAREST_COUNT,
     )
-      .filter(({ distance }) => isWithinReach(distance))
+      .filter(({ distance }) => isWithinTolerance(distance))
       .map(({ item }) => item);
   }, [bottles, paint]);
 

@@ -131,7 +131,7 @@ export const INITIAL_SCHEMA = [
   ) STRICT`,
   'CREATE INDEX brushStepsByMiniature ON brushSteps (miniatureId, position, done)',
 
-  // No cascade: deleting an owner fails until its photos, and so their files, are dealt with.
+  // No cascade: deleting an owner fails until the service has deleted its photo rows.
   `CREATE TABLE photos (
     id TEXT PRIMARY KEY,
     ownerType TEXT NOT NULL CHECK (ownerType IN ('project', 'miniature', 'layer')),
