@@ -35,13 +35,23 @@ export default function DeleteAllSheet({ lastBackupAt, backupFlow, onClose }: Pr
       title="Delete all data"
       onClose={onClose}
       footer={
-        <Button
-          label="Delete everything"
-          variant="danger"
-          isDisabled={!isConfirmed || backupFlow.isPending}
-          isBusy={deleteAllData.isPending}
-          onPress={() => deleteAllData.run(undefined, { onSuccess: finishDeletion })}
-        />
+        <>
+          {/* In the footer, so that it stays above the keyboard on a small phone. */}
+          <TextField
+            label={`Type ${CONFIRMATION_WORD} to confirm`}
+            value={typedWord}
+            onChangeText={setTypedWord}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <Button
+            label="Delete everything"
+            variant="danger"
+            isDisabled={!isConfirmed || backupFlow.isPending}
+            isBusy={deleteAllData.isPending}
+            onPress={() => deleteAllData.run(undefined, { onSuccess: finishDeletion })}
+          />
+        </>
       }
     >
       <ScrollContent>
@@ -53,13 +63,6 @@ export default function DeleteAllSheet({ lastBackupAt, backupFlow, onClose }: Pr
           <BackupStatus lastBackupAt={lastBackupAt} />
           <BackupButton flow={backupFlow} label="Back up first" variant="secondary" />
         </View>
-        <TextField
-          label={`Type ${CONFIRMATION_WORD} to confirm`}
-          value={typedWord}
-          onChangeText={setTypedWord}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
       </ScrollContent>
     </Sheet>
   );
