@@ -12,7 +12,7 @@ interface Props {
   className: string;
 }
 
-/** Stands in for a kind that has no photo yet. */
+/** The add button for a `kind` that has no photo yet. */
 export default function PhotoSlot({ kind, onAdd, className }: Props) {
   return (
     <Pressable

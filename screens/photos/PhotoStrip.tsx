@@ -30,6 +30,8 @@ export default function PhotoStrip({ owner, projectId }: Props) {
   const viewedPhoto = photos?.find(photo => photo.id === viewedPhotoId);
 
   function pickPhoto(kind: PhotoKind) {
+    // On iOS, a draft that arrived while another sheet was open has a Modal that never appeared.
+    setDraft(null);
     openPicker(pickedPhoto => setDraft({ pickedPhoto, kind }));
   }
 
