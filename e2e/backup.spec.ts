@@ -33,18 +33,15 @@ async function openWithDatabaseVersion(page: Page, version: number) {
 }
 
 test('new phone: a backup restores every record and photo in a fresh profile', async ({
-  browser,
-  page: newPhone,
+  page: oldPhone,
+  secondPhone: newPhone,
 }) => {
-  const oldPhone = await browser.newPage();
   await openApp(oldPhone, { hasSampleData: true });
   await openSettings(oldPhone);
   const backupFile = await saveBackup(oldPhone);
   const expected = await readStorage(oldPhone);
-  await oldPhone.close();
   expect(expected.photoHashes).not.toHaveLength(0);
 
-  await openApp(newPhone);
   await pickBackup(newPhone, backupFile);
   await expect(
     newPhone.getByLabel(`Photos: 0 now, ${expected.photoHashes.length} in the backup`),

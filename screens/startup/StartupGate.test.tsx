@@ -33,14 +33,14 @@ async function pressButton(name) {
 
 const findText = text => screen.findByText(text, {}, { timeout: 60_000 });
 
-test('sweeps orphaned files once the first screen is up', async () => {
+test('removes orphaned files after the first screen renders', async () => {
   await writeOrphanedPhoto();
   renderGate();
   await findText('First screen');
   await waitFor(() => expect(platform.files.listAllFiles()).toEqual([]));
 });
 
-test('sweeps nothing while the database is unreadable', async () => {
+test('removes no files while the database is unreadable', async () => {
   await writeOrphanedPhoto();
   await corruptDatabase(platform);
   renderGate();
