@@ -1,5 +1,12 @@
 import type { Page } from '@playwright/test';
-import { chooseMenuItem, getButton, getVisibleText, goBack } from './steps/controls';
+import {
+  chooseMenuItem,
+  getButton,
+  getField,
+  getVisibleText,
+  goBack,
+  selectOption,
+} from './steps/controls';
 import { addTypedStep, openCard } from './steps/projects';
 import { addLayer, getLayerCards, saveLayer } from './steps/schemes';
 import { expect, test } from './support/fixtures';
@@ -11,7 +18,7 @@ const getNextAction = (page: Page) => page.getByRole('button', { name: /^Next ac
 async function setLayerArea(page: Page, layerIndex: number, area: string) {
   await getButton(page, 'Open scheme Crimson cloaks').click();
   await getLayerCards(page).nth(layerIndex).click();
-  await page.getByRole('textbox', { name: 'Area' }).fill(area);
+  await getField(page, 'Area').fill(area);
   await saveLayer(page);
   await goBack(page);
 }
@@ -19,7 +26,7 @@ async function setLayerArea(page: Page, layerIndex: number, area: string) {
 // Gate Wardens has 10 models, and the first three of its five steps are ticked.
 test.beforeEach(async ({ page }) => {
   await openApp(page, { hasSampleData: true });
-  await page.getByRole('radio', { name: 'Units' }).click();
+  await selectOption(page, 'Units');
   await openCard(page, 'Gate Wardens');
 });
 
@@ -37,7 +44,7 @@ test('the next action ticks one step for a double tap, and Undo takes it back', 
 
 test('a typed next action comes before the steps until it is done', async ({ page }) => {
   await getNextAction(page).click();
-  await page.getByRole('textbox', { name: 'Next action' }).fill('Repair a spear');
+  await getField(page, 'Next action').fill('Repair a spear');
   await getButton(page, 'Save').click();
   await expect(getNextAction(page)).toContainText('Repair a spear');
 
@@ -65,7 +72,7 @@ test('a typed step can be edited, moved and deleted', async ({ page }) => {
   await addTypedStep(page, 'Glue shields');
 
   await chooseMenuItem(page, 'Actions for Glue shields', 'Edit step');
-  await page.getByRole('textbox', { name: 'What to do' }).fill('Glue banners');
+  await getField(page, 'What to do').fill('Glue banners');
   await getButton(page, 'Save').click();
   await chooseMenuItem(page, 'Actions for Glue banners', 'Move step');
   await getButton(page, 'After Layer · Cloak').click();
@@ -87,7 +94,7 @@ test('switching schemes asks first and keeps the painted steps', async ({ page }
 
 test('a unit marked done no longer follows its scheme', async ({ page }) => {
   await getButton(page, 'Status: Painting').click();
-  await page.getByRole('radio', { name: 'Done' }).click();
+  await selectOption(page, 'Done');
 
   await setLayerArea(page, 3, 'Hood');
   await getButton(page, 'Open scheme Crimson cloaks').click();
@@ -104,7 +111,7 @@ test('a unit marked done no longer follows its scheme', async ({ page }) => {
 
 test('adding models says that ticked steps reopen, and reopens them', async ({ page }) => {
   await chooseMenuItem(page, 'Miniature actions', 'Edit unit');
-  await page.getByRole('textbox', { name: 'Model count' }).fill('12');
+  await getField(page, 'Model count').fill('12');
   await expect(page.getByRole('dialog')).toContainText('will reopen at 10 of 12 models');
 
   await getButton(page, 'Save').click();

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { chooseMenuItem, getButton, getVisibleText, goBack } from './steps/controls';
+import { chooseMenuItem, getButton, getVisibleText, goBack, openTab } from './steps/controls';
 import { addPhoto } from './steps/photos';
 import { addMiniature, createProject, getCard, waitForDeskWrites } from './steps/projects';
 import { addLayer, createScheme, getLayerCards, openScheme } from './steps/schemes';
@@ -40,7 +40,7 @@ test('desk mode shows the test photo of the step’s layer', async ({ page }) =>
   await getLayerCards(page).nth(3).click();
   await addPhoto(page, { kind: 'Test', caption: 'On a spare cloak' });
   await goBack(page, 2);
-  await page.getByRole('tab', { name: 'Projects' }).click();
+  await openTab(page, 'Projects');
 
   await getButton(page, 'Paint Gate Wardens').click();
 

@@ -1,4 +1,4 @@
-import { getButton, getVisibleText, goBack } from './steps/controls';
+import { getButton, getField, getVisibleText, goBack } from './steps/controls';
 import { addBottle, openBottle } from './steps/paints';
 import {
   addMiniature,
@@ -94,7 +94,7 @@ test('months later a unit is painted again as it was, with a substitute for a lo
   await test.step('paint another as painted', async () => {
     await getButton(page, 'Paint another like this').click();
     await expect(page.getByRole('radio', { name: 'As painted' })).toBeChecked();
-    await page.getByRole('textbox', { name: 'Name' }).fill('Recruits');
+    await getField(page, 'Name').fill('Recruits');
     await getButton(page, 'Add to project').click();
     await expect(page.getByRole('checkbox', { name: '1 Garnet + 3 Parchment' })).not.toBeChecked();
   });

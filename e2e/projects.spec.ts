@@ -1,4 +1,11 @@
-import { chooseMenuItem, getButton, getVisibleText, goBack } from './steps/controls';
+import {
+  chooseMenuItem,
+  getButton,
+  getField,
+  getVisibleText,
+  goBack,
+  selectOption,
+} from './steps/controls';
 import { listPhotoFiles } from './steps/photos';
 import { addMiniature, createProject, getCard, openCard } from './steps/projects';
 import { expect, test } from './support/fixtures';
@@ -21,7 +28,7 @@ test('a project name must have 1 to 80 characters', async ({ page }) => {
   await getButton(page, 'Create project').click();
   await expect(page.getByRole('alert')).toHaveText('Enter a name.');
 
-  await page.getByRole('textbox', { name: 'Name' }).fill('x'.repeat(81));
+  await getField(page, 'Name').fill('x'.repeat(81));
   await expect(page.getByRole('alert')).toHaveText('Use at most 80 characters.');
 });
 
@@ -31,8 +38,8 @@ test('a project keeps its edits and its unit across a reload', async ({ page }) 
   await addMiniature(page, 'Spearmen', { modelCount: 12 });
   await goBack(page);
   await chooseMenuItem(page, 'Project actions', 'Edit project');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Ember Legion');
-  await page.getByRole('radio', { name: 'Paused' }).click();
+  await getField(page, 'Name').fill('Ember Legion');
+  await selectOption(page, 'Paused');
   await getButton(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Ember Legion' })).toBeVisible();
 
@@ -49,11 +56,11 @@ test.describe('with sample data', () => {
   test.beforeEach(({ page }) => openApp(page, { hasSampleData: true }));
 
   test('the board filters projects by status', async ({ page }) => {
-    await page.getByRole('radio', { name: 'Paused' }).click();
+    await selectOption(page, 'Paused');
     await expect(getCard(page, 'Marsh Goblins')).toBeVisible();
     await expect(getCard(page, 'Crimson Watch')).toBeHidden();
 
-    await page.getByRole('radio', { name: 'Planning' }).click();
+    await selectOption(page, 'Planning');
     await getButton(page, 'Show all').click();
     await expect(getCard(page, 'Crimson Watch')).toBeVisible();
   });
@@ -66,7 +73,7 @@ test.describe('with sample data', () => {
   });
 
   test('the Units board groups units by status', async ({ page }) => {
-    await page.getByRole('radio', { name: 'Units' }).click();
+    await selectOption(page, 'Units');
 
     await expect(page.getByRole('heading')).toHaveText(['Projects', 'Primed', 'Painting', 'Done']);
     await expect(getCard(page, 'Gate Wardens')).toContainText(
@@ -76,9 +83,9 @@ test.describe('with sample data', () => {
   });
 
   test('the Miniatures board adds a miniature to a chosen project', async ({ page }) => {
-    await page.getByRole('radio', { name: 'Miniatures' }).click();
+    await selectOption(page, 'Miniatures');
     await getButton(page, 'New miniature').click();
-    await page.getByRole('textbox', { name: 'Name' }).fill('Toad Rider');
+    await getField(page, 'Name').fill('Toad Rider');
     await getButton(page, 'Project: Crimson Watch').click();
     await page.getByRole('dialog').getByRole('button', { name: 'Marsh Goblins' }).click();
     await getButton(page, 'Add to project').click();
