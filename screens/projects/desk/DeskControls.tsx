@@ -7,7 +7,7 @@ import { type StepDetail, getStepTitle } from '../../../domain/brushStep';
 import type { DeskPosition } from '../../../domain/deskMode';
 import { useCooldown } from '../../../hooks/useCooldown';
 
-function getMainButton(step: StepDetail | null) {
+function getDoneButtonProps(step: StepDetail | null) {
   if (step === null) {
     return { label: 'Finish' };
   }
@@ -50,7 +50,7 @@ export default function DeskControls({ position, onShowStep, onDone }: Props) {
       <View className="flex-row flex-wrap gap-2">
         {renderStepButton('Back', previousStep)}
         <Button
-          {...getMainButton(step)}
+          {...getDoneButtonProps(step)}
           isLarge
           isDisabled={isCoolingDown}
           onPress={pressDone}

@@ -11,12 +11,16 @@ import RecipeNotes from '../RecipeNotes';
 import DeskMix from './DeskMix';
 import TestPhoto from './TestPhoto';
 
+/** A longer heading in the hero size would push the recipe off a small screen. */
+const MAX_HERO_LENGTH = 24;
+
 interface Props {
   step: StepDetail;
 }
 
 export default memo(function DeskStep({ step }: Props) {
   const { id, recipe, currentLayer, layerId, doneAt } = step;
+  const heading = recipe?.area || getStepTitle(step);
   const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -32,8 +36,8 @@ export default memo(function DeskStep({ step }: Props) {
           </Typography>
           {doneAt !== null && <Tag label={`Done ${formatDate(doneAt)}`} tone="good" icon={Check} />}
         </View>
-        <Typography role="heading" variant="hero">
-          {recipe?.area || getStepTitle(step)}
+        <Typography role="heading" variant={heading.length > MAX_HERO_LENGTH ? 'title' : 'hero'}>
+          {heading}
         </Typography>
         {recipe?.area && recipe.title ? (
           <Typography variant="largeLabel">{recipe.title}</Typography>

@@ -15,6 +15,7 @@ export default function DeskSummary({ detail }: Props) {
   const navigation = useNavigation<StackNavigation>();
   return (
     <ScrollContent>
+      <MiniatureStatusSuggestion detail={detail} />
       <StateMessage
         icon={CheckCheck}
         title="Every step is done"
@@ -26,7 +27,6 @@ export default function DeskSummary({ detail }: Props) {
           onPress={() => navigation.replace('PaintedRecord', { miniatureId: detail.miniature.id })}
         />
       </StateMessage>
-      <MiniatureStatusSuggestion detail={detail} />
     </ScrollContent>
   );
 }

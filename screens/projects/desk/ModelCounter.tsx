@@ -9,7 +9,7 @@ interface Props {
   onChange: (modelsDone: number) => void;
 }
 
-/** A single model has nothing to count, so it gets only a way to take back a tick. */
+/** Renders only an untick button when `modelCount` is 1. */
 export default function ModelCounter({ step: { done, modelsDone }, modelCount, onChange }: Props) {
   if (modelCount === 1) {
     return done ? (
