@@ -21,7 +21,7 @@ const SOURCES: Record<RecipeSource, { label: string; description: string }> = {
   currentScheme: {
     label: 'Today’s scheme',
     description:
-      'It gets the steps as they are today, and follows any later changes to the scheme.',
+      'It gets the steps as they are today. Steps from a scheme follow its later changes.',
   },
 };
 

@@ -23,10 +23,9 @@ export default function RecipeDifference({ recipe, currentLayer }: Props) {
           {currentLayer ? `Changed since: ${changes.join(', ')}` : 'Not in today’s scheme'}
         </Typography>
         {currentLayer && (
-          <Typography
-            variant="detail"
-            color="body"
-          >{`Today: ${formatRecipeSummary(currentLayer)}`}</Typography>
+          <Typography variant="detail" color="body">
+            Today: {formatRecipeSummary(currentLayer)}
+          </Typography>
         )}
       </View>
     </View>

@@ -6,6 +6,7 @@ import ScrollContent from '../../../components/ScrollContent';
 import StateMessage from '../../../components/StateMessage';
 import Typography from '../../../components/Typography';
 import VirtualList from '../../../components/VirtualList';
+import { isFrozenStep } from '../../../domain/brushStep';
 import type { MiniatureDetail } from '../../../domain/miniatureDetail';
 import { createPaintedRecord } from '../../../domain/paintedRecord';
 import { formatCount } from '../../../domain/text';
@@ -52,7 +53,7 @@ export default function RecordList({ detail }: Props) {
             </Typography>
           </View>
           <SchemeComparison record={record} scheme={scheme} />
-          <EstimateCaveat />
+          {record.steps.some(isFrozenStep) && <EstimateCaveat />}
         </View>
       }
     />

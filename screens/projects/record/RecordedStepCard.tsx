@@ -25,10 +25,9 @@ export default memo(function RecordedStepCard({ step, modelCount, hasScheme }: P
       <View className="flex-row items-center gap-3">
         {recipe && <RecipeSwatch recipe={recipe} />}
         <View className="flex-1 gap-0.5">
-          <Typography
-            role="heading"
-            variant="label"
-          >{`${position + 1}. ${getStepTitle(step)}`}</Typography>
+          <Typography role="heading" variant="label">
+            {position + 1}. {getStepTitle(step)}
+          </Typography>
           <Typography variant="detail">
             {capitalizeText(joinDetails(typeAndArea, formatStepProgress(step, modelCount)))}
           </Typography>

@@ -4,6 +4,14 @@ import type { PaintedRecord } from '../../../domain/paintedRecord';
 import type { Scheme } from '../../../domain/scheme';
 import { formatCount } from '../../../domain/text';
 
+const MAX_NAMED_LAYER_COUNT = 3;
+
+function describeLayers(layers: PaintedRecord['unrecordedLayers']): string {
+  return layers.length > MAX_NAMED_LAYER_COUNT
+    ? formatCount(layers.length, 'layer')
+    : layers.map(getLayerTitle).join(', ');
+}
+
 interface Props {
   record: PaintedRecord;
   scheme: Scheme | null;
@@ -19,8 +27,7 @@ export default function SchemeComparison({ record, scheme }: Props) {
       ? `Today’s “${scheme.name}” differs in ${formatCount(divergedStepCount, 'step')}.`
       : `These recipes are unchanged in today’s “${scheme.name}”.`,
     isReordered && 'Its layers are in a different order.',
-    unrecordedLayers.length > 0 &&
-      `Not in this record: ${unrecordedLayers.map(getLayerTitle).join(', ')}.`,
+    unrecordedLayers.length > 0 && `Not in this record: ${describeLayers(unrecordedLayers)}.`,
   ];
   return (
     <Notice
