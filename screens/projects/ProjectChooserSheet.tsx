@@ -1,8 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Icon from '../../components/Icon';
+import CheckMark from '../../components/CheckMark';
 import ListRow from '../../components/ListRow';
 import QueryContent from '../../components/QueryContent';
 import SearchField from '../../components/SearchField';
@@ -54,7 +53,7 @@ export default function ProjectChooserSheet({
                       formatEnumLabel(status),
                       id === selectedProjectId && 'Selected',
                     )}
-                    trailing={id === selectedProjectId && <Icon source={Check} color="accent" />}
+                    trailing={id === selectedProjectId && <CheckMark isChecked />}
                     onPress={() => dismissModal(() => closeAndChoose(id))}
                   />
                 )}
