@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Unlink from 'lucide-react-native/icons/unlink';
 import ActionRow from '../../../components/ActionRow';
 import Sheet from '../../../components/Sheet';
@@ -12,6 +13,8 @@ interface Props {
   miniatureId: string;
   isMiniatureDone: boolean;
   scheme: SchemeChoice;
+  /** Called once this sheet is hidden, and must unmount it. */
+  onCreateScheme: () => void;
   onClose: () => void;
 }
 
@@ -19,6 +22,7 @@ export default function AssignSchemeSheet({
   miniatureId,
   isMiniatureDone,
   scheme,
+  onCreateScheme,
   onClose,
 }: Props) {
   const { requestConfirmation } = useFeedback();
@@ -45,15 +49,23 @@ export default function AssignSchemeSheet({
 
   return (
     <Sheet title="Pick a scheme" onClose={onClose} isFullHeight>
-      <SchemeChooser
-        selectedSchemeId={scheme?.id}
-        onChoose={chooseScheme}
-        header={
-          scheme ? (
-            <ActionRow icon={Unlink} title="No scheme" onPress={() => chooseScheme(null)} />
-          ) : undefined
-        }
-      />
+      {dismissModal => (
+        <SchemeChooser
+          selectedSchemeId={scheme?.id}
+          onChoose={chooseScheme}
+          header={
+            scheme ? (
+              <ActionRow icon={Unlink} title="No scheme" onPress={() => chooseScheme(null)} />
+            ) : (
+              <ActionRow
+                icon={Plus}
+                title="New scheme"
+                onPress={() => dismissModal(onCreateScheme)}
+              />
+            )
+          }
+        />
+      )}
     </Sheet>
   );
 }

@@ -17,6 +17,7 @@ import type { Scheme } from '../../../domain/scheme';
 import { formatCount } from '../../../domain/text';
 import type { StackNavigation } from '../../../navigation/types';
 import AssignSchemeSheet from './AssignSchemeSheet';
+import NewSchemeSheet from './NewSchemeSheet';
 
 interface Props {
   miniatureId: string;
@@ -25,12 +26,17 @@ interface Props {
   layers: LayerRecipe[];
 }
 
-export default memo(function AssignedScheme({ layers, ...sheetProps }: Props) {
-  const { scheme } = sheetProps;
+export default memo(function AssignedScheme({
+  miniatureId,
+  isMiniatureDone,
+  scheme,
+  layers,
+}: Props) {
   const navigation = useNavigation<StackNavigation>();
-  const [isChoosing, setIsChoosing] = useState(false);
-  const openChooser = () => setIsChoosing(true);
-  const missingCount = listMixBottles(layers).filter(bottle => !isInStock(bottle)).length;
+  const [openSheet, setOpenSheet] = useState<'assign' | 'create' | null>(null);
+  const openChooser = () => setOpenSheet('assign');
+  const closeSheet = () => setOpenSheet(null);
+  const outOfStockCount = listMixBottles(layers).filter(bottle => !isInStock(bottle)).length;
   return (
     <>
       {scheme ? (
@@ -58,10 +64,10 @@ export default memo(function AssignedScheme({ layers, ...sheetProps }: Props) {
           <View className="gap-2">
             <SwatchBand size="thin" hexes={layers.map(layer => layer.predictedHex)} />
             <EstimateCaveat />
-            {missingCount > 0 && (
+            {outOfStockCount > 0 && (
               <View className="flex-row">
                 <Tag
-                  label={`${formatCount(missingCount, 'bottle')} out of stock`}
+                  label={`${formatCount(outOfStockCount, 'bottle')} out of stock`}
                   tone="danger"
                   icon={TriangleAlert}
                 />
@@ -72,7 +78,16 @@ export default memo(function AssignedScheme({ layers, ...sheetProps }: Props) {
       ) : (
         <Button label="Pick a scheme" icon={SwatchBook} variant="dashed" onPress={openChooser} />
       )}
-      {isChoosing && <AssignSchemeSheet {...sheetProps} onClose={() => setIsChoosing(false)} />}
+      {openSheet === 'assign' && (
+        <AssignSchemeSheet
+          miniatureId={miniatureId}
+          isMiniatureDone={isMiniatureDone}
+          scheme={scheme}
+          onCreateScheme={() => setOpenSheet('create')}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'create' && <NewSchemeSheet miniatureId={miniatureId} onClose={closeSheet} />}
     </>
   );
 });
