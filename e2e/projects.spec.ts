@@ -8,6 +8,8 @@ import {
 } from './steps/controls';
 import { listPhotoFiles } from './steps/photos';
 import { addMiniature, createProject, getCard, openCard } from './steps/projects';
+import { addLayer } from './steps/schemes';
+import { deleteAllData, openSettings } from './steps/settings';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/preview';
 
@@ -52,6 +54,20 @@ test('a project keeps its edits and its unit across a reload', async ({ page }) 
   await expect(getVisibleText(page, 'Gray bases')).toBeVisible();
 });
 
+test('a scheme created from a miniature gives it steps', async ({ page }) => {
+  await openApp(page);
+  await createProject(page, 'Ash Legion');
+  await addMiniature(page, 'Captain');
+
+  await chooseMenuItem(page, 'Pick a scheme', 'New scheme');
+  await getField(page, 'Name').fill('Gray cloaks');
+  await getButton(page, 'Create scheme').click();
+  await addLayer(page, { fields: { Area: 'Cloak' } });
+  await goBack(page);
+
+  await expect(page.getByRole('checkbox', { name: 'Basecoat · Cloak' })).toBeVisible();
+});
+
 test.describe('with sample data', () => {
   test.beforeEach(({ page }) => openApp(page, { hasSampleData: true }));
 
@@ -92,6 +108,21 @@ test.describe('with sample data', () => {
     await goBack(page);
 
     await expect(getCard(page, 'Toad Rider')).toContainText('Marsh Goblins');
+  });
+
+  test('the first project after deleting all data is shown on the Projects board', async ({
+    page,
+  }) => {
+    await selectOption(page, 'Units');
+    await openSettings(page);
+    await getButton(page, 'Delete all data').click();
+    await deleteAllData(page);
+    await goBack(page);
+
+    await createProject(page, 'Ash Legion');
+    await goBack(page);
+
+    await expect(getCard(page, 'Ash Legion')).toBeVisible();
   });
 
   test('a unit moves to another project', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { type Page, expect } from '@playwright/test';
 import { DATABASE_NAME } from '../../services/databaseFiles';
 import { captureDownload, pickFile } from '../support/preview';
-import { getButton } from './controls';
+import { getButton, getField } from './controls';
 
 /** Starts on any tab. */
 export async function openSettings(page: Page) {
@@ -21,7 +21,14 @@ export async function pickBackup(page: Page, file: Parameters<typeof pickFile>[2
   await pickFile(page, () => page.getByRole('button', { name: 'Restore a backup' }).click(), file);
 }
 
-/** Takes the database from the app, which then needs a reload. */
+/** In the "Delete all data" sheet. */
+export async function deleteAllData(page: Page) {
+  await getField(page, 'Type DELETE to confirm').fill('DELETE');
+  await getButton(page, 'Delete everything').click();
+  await expect(page.getByText('All data deleted.')).toBeVisible();
+}
+
+/** Closes the app's database connection, so the app needs a reload afterward. */
 export function executeSql(page: Page, sql: string) {
   return page.evaluate(
     async ([databaseName, statement]) => {

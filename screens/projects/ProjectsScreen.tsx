@@ -36,6 +36,8 @@ export default function ProjectsScreen() {
   const closeForm = () => setIsCreating(false);
 
   function createAndOpenProject(fields: ProjectFields) {
+    // `selectedBoard` can be left over from before the last project was deleted.
+    setSelectedBoard('project');
     createProject.run(fields, {
       onSuccess: project => {
         closeForm();
