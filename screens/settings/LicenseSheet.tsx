@@ -16,14 +16,11 @@ export default function LicenseSheet({ license: { license, text, packages }, onC
   return (
     <Sheet title={license} onClose={onClose}>
       <ScrollContent>
-        {/* Focusable, so that a keyboard can scroll the sheet. */}
-        <View tabIndex={0} className="gap-4">
-          {text.split('\n\n').map((paragraph, index) => (
-            <Typography key={index} variant="detail" color="body">
-              {paragraph}
-            </Typography>
-          ))}
-        </View>
+        {text.split('\n\n').map((paragraph, index) => (
+          <Typography key={index} variant="detail" color="body">
+            {paragraph}
+          </Typography>
+        ))}
         <Typography role="heading" variant="overline">
           Applies to
         </Typography>
