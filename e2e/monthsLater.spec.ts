@@ -88,7 +88,7 @@ test('months later a unit is painted again as it was, with a substitute for a lo
     await expect(getVisibleText(page, 'Today: Parchment')).toBeVisible();
 
     const card = await captureDownload(page, () => getButton(page, 'Export paint card').click());
-    expect(readPdfText(card.path)).toContain('Garnet');
+    expect(await readPdfText(card.content)).toContain('Garnet');
   });
 
   await test.step('paint another as painted', async () => {

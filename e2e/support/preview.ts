@@ -1,6 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import type { FileChooser, Page } from '@playwright/test';
+import { extractText } from 'unpdf';
 import { SAMPLE_DATA_QUERY } from '../../dev/previewApi';
 
 /** Each journey has storage of its own, so the app starts empty unless `hasSampleData` is set. */
@@ -31,7 +31,8 @@ export async function captureDownload(page: Page, startExport: () => Promise<unk
   return { name: download.suggestedFilename(), path, content: await readFile(path) };
 }
 
-/** Needs `pdftotext` from Poppler. A form feed ends each page. */
-export function readPdfText(path: string) {
-  return execFileSync('pdftotext', ['-layout', path, '-'], { encoding: 'utf8' });
+/** The text of every page, with one space between words. */
+export async function readPdfText(content: Buffer) {
+  const { text } = await extractText(new Uint8Array(content), { mergePages: true });
+  return text.replace(/\s+/g, ' ');
 }
