@@ -51,7 +51,7 @@ export default function SchemeChooser({ onChoose, selectedSchemeId, header }: Pr
                 message={
                   schemes.length > 0
                     ? 'Try another part of the name.'
-                    : 'Create one on the Schemes tab.'
+                    : 'Your schemes will be listed here.'
                 }
               />
             }
