@@ -13,6 +13,7 @@ export default function ScrollContent({ children, hasTabBar = false, ref }: Prop
   return (
     <ScrollView
       ref={ref}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useContentPadding(hasTabBar)}
     >

@@ -19,7 +19,11 @@ export default function SegmentedControl<Value extends string>({
   getLabel = formatEnumLabel,
 }: Props<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-medium bg-well">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-medium bg-well"
+    >
       {options.map(option => {
         const isSelected = option === value;
         return (
@@ -28,11 +32,11 @@ export default function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option)}
-            className="min-h-touch flex-1 p-[3px] active:opacity-70"
+            className="min-h-touch max-w-full grow p-[3px] active:opacity-70"
           >
             <View
               className={clsx(
-                'grow justify-center rounded-[11px] border px-1',
+                'grow justify-center rounded-[11px] border px-2',
                 isSelected ? 'border-control bg-card' : 'border-transparent',
               )}
             >

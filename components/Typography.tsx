@@ -43,7 +43,7 @@ export default function Typography({ variant = 'body', color, className, ...text
   const { classes, color: defaultColor } = VARIANTS[variant];
   return (
     <Text
-      className={clsx(classes, COLOR_CLASSES[color ?? defaultColor], className)}
+      className={clsx('min-w-0', classes, COLOR_CLASSES[color ?? defaultColor], className)}
       {...textProps}
     />
   );

@@ -26,6 +26,7 @@ export default function VirtualList<Item>({
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       CellRendererComponent={VirtualListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}

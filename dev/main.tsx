@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import App from '../App';
+import { hideCoveredModals } from './hideCoveredModals';
 import { page } from './page';
 import { createBrowserPlatform } from './platform/browserPlatform';
 import { SAMPLE_DATA_QUERY } from './previewApi';
@@ -29,6 +30,7 @@ async function startPreview() {
     isKeepAwakeEnabled: () => !page.keepAwakeIndicator.hidden,
   };
   page.sampleDataButton.addEventListener('click', reloadWithSampleData);
+  hideCoveredModals();
   createRoot(page.app).render(<App platform={platform} />);
 }
 

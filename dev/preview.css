@@ -97,3 +97,9 @@ input:not([type='checkbox']),
 textarea {
   outline: none;
 }
+
+/* A covered screen keeps its layout, as on phones. Without one, FlashList renders every row. */
+#app [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
