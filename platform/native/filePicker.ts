@@ -10,6 +10,7 @@ import { Platform } from 'react-native';
 import type { FilePickerPort } from '../ports';
 import { fileSystem, removeTemporaryFilesMatching } from './fileSystem';
 import { decodeFileUri, encodeFileUri } from './fileUri';
+import { waitForPickerDismissal } from './pickerDismissal';
 
 const LOCAL_COPY_NAME = 'picked-file';
 /** Where iOS puts its own copy of a picked file, until `keepLocalCopy` moves it. */
@@ -48,6 +49,7 @@ export const filePicker: FilePickerPort = {
     if (!selection) {
       return { outcome: 'cancelled' };
     }
+    await waitForPickerDismissal();
     const [{ uri, name, size }] = selection;
     if (isTooLarge(size)) {
       if (Platform.OS === 'ios') {

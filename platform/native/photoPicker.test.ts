@@ -1,7 +1,7 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 import { Linking } from 'react-native';
 import { temporaryDirectory } from '../../test/nativeFileSystem';
-import { nativeModules } from '../../test/nativeModules';
+import { nativeModules, setOperatingSystem } from '../../test/nativeModules';
 import { photoPicker } from './photoPicker';
 
 const { launchImageLibrary } = nativeModules.ImagePicker;
@@ -11,6 +11,8 @@ const asset = { uri: `file://${encodeURI(path)}`, width: 1200, height: 1600, typ
 function setResponse(response) {
   launchImageLibrary.mockImplementation((_options, callback) => callback(response));
 }
+
+beforeEach(() => setOperatingSystem('android'));
 
 test('asks for one resized, re-encoded photo, with no option that needs a permission', async () => {
   setResponse({ didCancel: true });

@@ -8,6 +8,7 @@ import {
 import type { PhotoPickerPort } from '../ports';
 import { fileSystem, removeTemporaryFilesMatching } from './fileSystem';
 import { decodeFileUri } from './fileUri';
+import { waitForPickerDismissal } from './pickerDismissal';
 
 const MAX_EDGE_PIXELS = 1600;
 
@@ -66,6 +67,7 @@ export const photoPicker: PhotoPickerPort = {
     if (!asset) {
       throw new Error(`Photo picker failed: ${errorMessage ?? errorCode ?? 'no asset'}`);
     }
+    await waitForPickerDismissal();
     return { outcome: 'picked', path: await getVerifiedPath(asset) };
   },
 
