@@ -5,6 +5,14 @@ import { openApp } from './support/preview';
 /** The band above the list follows the stored order, unlike a card that has just been dropped. */
 const getSwatchBand = page => page.getByRole('img', { name: /^Colors:/ });
 
+/** Sortables ignores a drag until it has measured the cards and positioned them absolutely. */
+async function waitForSortableLayout(page) {
+  const sortableItems = page
+    .locator('[style*="position: absolute"]')
+    .filter({ has: getLayerCards(page), hasNot: getSwatchBand(page) });
+  await expect(sortableItems).not.toHaveCount(0);
+}
+
 async function chooseLayerOption(page, layerNumber, option) {
   await page.getByRole('button', { name: `Options for layer ${layerNumber}` }).click();
   await page.getByRole('button', { name: option }).click();
@@ -19,6 +27,7 @@ test.beforeEach(async ({ page }) => {
 test('a dragged layer keeps its new position after a reload', async ({ page }) => {
   const handles = page.getByTestId('layer-drag-handle');
   const labelBefore = await getSwatchBand(page).getAttribute('aria-label');
+  await waitForSortableLayout(page);
   await handles.first().hover();
   const target = await handles.nth(2).boundingBox();
 
