@@ -200,3 +200,9 @@ describe('a whole file', () => {
     );
   });
 });
+
+it('reads a column of wishlist marks', () => {
+  const { rows } = readInventory(Buffer.from('Paint,Wish list?\nIvory,\nBuff,x'));
+
+  expect(rows.map(row => row.status)).toEqual(['owned', 'wishlist']);
+});

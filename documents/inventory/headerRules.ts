@@ -113,6 +113,9 @@ export const HEADER_RULES: readonly HeaderRule[] = [
     acceptsValues: createKeywordTest(STATUS_KEYWORDS),
   },
   { field: 'isOwned', pattern: /^(owned|own|have|got|instock)$/ },
+  { field: 'isLow', pattern: /^(low|runninglow|lowstock|reorder)$/ },
+  { field: 'isEmpty', pattern: /^(empty|outofstock|usedup)$/ },
+  { field: 'isWishlisted', pattern: /^(wish(list)?|want(ed)?|need|(needto|to)?buy)$/ },
 
   { field: 'notes', pattern: /^(notes?|comments?|remarks?|memo|notizen|notas)$/ },
   { field: 'notes', pattern: /^description$/ },

@@ -15,8 +15,10 @@ export const EXPORTED_FIELDS = [
   'notes',
 ] as const;
 
-/** `isOwned` is a checklist column, in which a blank cell means that the paint is not owned. */
-export const INVENTORY_FIELDS = [...EXPORTED_FIELDS, 'isOwned'] as const;
+/** Columns of check marks, in which a blank cell means no. */
+const CHECKLIST_FIELDS = ['isOwned', 'isLow', 'isEmpty', 'isWishlisted'] as const;
+
+export const INVENTORY_FIELDS = [...EXPORTED_FIELDS, ...CHECKLIST_FIELDS] as const;
 
 export type InventoryField = (typeof INVENTORY_FIELDS)[number];
 
@@ -26,6 +28,9 @@ export const COLUMN_NAMES: Record<InventoryField, string> = {
   quantity: 'Quantity',
   notes: 'Notes',
   isOwned: 'Owned',
+  isLow: 'Low',
+  isEmpty: 'Empty',
+  isWishlisted: 'Wishlist',
 };
 
 /** How a table is read as bottles. */

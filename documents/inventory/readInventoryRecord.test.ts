@@ -71,6 +71,12 @@ describe('stock', () => {
     [{ isOwned: 'x' }, 1, 'owned'],
     [{ isOwned: '' }, 0, 'wishlist'],
     [{ isOwned: 'FALSE' }, 0, 'wishlist'],
+    [{ isWishlisted: 'x' }, 0, 'wishlist'],
+    [{ isWishlisted: 'FALSE' }, 1, 'owned'],
+    [{ isWishlisted: 'yes', quantity: '2' }, 2, 'owned'],
+    [{ isWishlisted: 'x', isOwned: 'x' }, 1, 'owned'],
+    [{ isLow: 'TRUE', isOwned: 'TRUE' }, 1, 'low'],
+    [{ isEmpty: '✓', isOwned: '' }, 0, 'empty'],
     [{ isOwned: '2' }, 2, 'owned'],
     [{ isOwned: 'Yes', quantity: '0.25' }, 1, 'low'],
   ])('%j is %i, %s', (cells, quantity, status) => {

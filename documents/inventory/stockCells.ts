@@ -14,6 +14,8 @@ const QUANTITY_AFFIX_PATTERN = /^[x×] ?| ?([x×]|bottles?|pots?)$/i;
 const FRACTION_PATTERN = /^(?:(\d+) +)?([1-3])[/⁄]([2-4])$/;
 const PERCENTAGE_PATTERN = /^(\d{1,3}) ?%$/;
 const CHECK_MARK_PATTERN = /^[x✓✔☑✅]\uFE0F?$/i;
+const YES_PATTERN = /^(y|yes|true|[1-9])$/i;
+const NO_PATTERN = /^(n|no|false|0)$/i;
 
 /** In bottles. */
 const MAX_LOW_AMOUNT = 0.5;
@@ -70,16 +72,43 @@ function getStatusForAmount(amount: number): BottleStatus {
   return amount <= MAX_LOW_AMOUNT ? 'low' : 'owned';
 }
 
-/** A partial bottle counts as one. A stated status overrides the one derived from the amount. */
-export function readStock(cells: {
-  quantity: Cell;
-  status: Cell;
+function readCheckMark(cell: Cell): boolean {
+  if (isPlaceholder(cell.text) || NO_PATTERN.test(cell.text)) {
+    return false;
+  }
+  if (CHECK_MARK_PATTERN.test(cell.text) || YES_PATTERN.test(cell.text)) {
+    return true;
+  }
+  throw createCellError(cell, 'Use x, yes or no, or leave it blank.');
+}
+
+interface StockCells extends Record<
+  'quantity' | 'status' | 'isLow' | 'isEmpty' | 'isWishlisted',
+  Cell
+> {
   /** Null if the table has no such column. */
   isOwned: Cell | null;
-}): Pick<BottleFields, 'status' | 'quantity'> {
-  const ownership = cells.isOwned ? readOwnership(cells.isOwned) : {};
-  const status = readStatus(cells.status) ?? ownership.status;
-  const defaultAmount = status === 'empty' || status === 'wishlist' ? 0 : 1;
-  const amount = readAmount(cells.quantity) ?? ownership.amount ?? defaultAmount;
+}
+
+/** A wishlist mark on a paint that is stated as owned asks for another bottle, so it is ignored. */
+function readMarkedStatus(cells: StockCells, isStatedAsOwned: boolean): BottleStatus | null {
+  if (readCheckMark(cells.isEmpty)) {
+    return 'empty';
+  }
+  if (readCheckMark(cells.isLow)) {
+    return 'low';
+  }
+  return readCheckMark(cells.isWishlisted) && !isStatedAsOwned ? 'wishlist' : null;
+}
+
+/** A partial bottle counts as one. A stated status overrides the one derived from the amount. */
+export function readStock(cells: StockCells): Pick<BottleFields, 'status' | 'quantity'> {
+  const ownership = cells.isOwned && readOwnership(cells.isOwned);
+  const statedAmount = readAmount(cells.quantity) ?? ownership?.amount ?? null;
+  const isStatedAsOwned =
+    statedAmount === null ? ownership !== null && !ownership.status : statedAmount > 0;
+  const status =
+    readStatus(cells.status) ?? readMarkedStatus(cells, isStatedAsOwned) ?? ownership?.status;
+  const amount = statedAmount ?? (status === 'empty' || status === 'wishlist' ? 0 : 1);
   return { status: status ?? getStatusForAmount(amount), quantity: Math.ceil(amount) };
 }
