@@ -38,6 +38,8 @@ body {
   margin: 0 auto;
   contain: layout;
   overflow-y: clip;
+  /* On a phone, text is selectable only where the app asks for it. */
+  user-select: none;
   background: var(--color-page);
 }
 
@@ -45,6 +47,17 @@ body {
   display: flex;
   height: 100%;
   overflow: clip;
+}
+
+/*
+ * On a phone, a covered screen or an inactive tab keeps its size and is not drawn. In a browser,
+ * React Navigation collapses the first, so that a list in it measures every row as 0 high and
+ * mounts them all, and draws the second behind the active tab.
+ */
+#app [aria-hidden='true'][style*='display: none'],
+#app [style*='z-index: -1']:has(> [aria-hidden='true']) {
+  display: flex !important;
+  content-visibility: hidden;
 }
 
 #status,
@@ -96,10 +109,4 @@ body {
 input:not([type='checkbox']),
 textarea {
   outline: none;
-}
-
-/* A covered screen keeps its layout, as on phones. Without one, FlashList renders every row. */
-#app [style*='display: none'] {
-  display: flex !important;
-  visibility: hidden;
 }
