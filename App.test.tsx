@@ -26,11 +26,15 @@ async function addCatalogPaint(name, parts) {
   await enterText(`Parts of ${name}`, parts);
 }
 
-async function openNewLayer() {
+async function createScheme() {
   await pressControl('tab', 'Schemes');
   await pressButton('Create a scheme');
   await enterText('Name', 'Red armor');
   await pressButton('Create scheme');
+}
+
+async function openNewLayer() {
+  await createScheme();
   await pressButton('Add a layer');
 }
 
@@ -74,4 +78,47 @@ it('shows a toast and keeps the draft when a write fails', async () => {
 
   expect(await screen.findByText('Couldn’t save. Nothing was changed.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Edge highlight');
+});
+
+describe('a covered board', () => {
+  // Only the Schemes board's query has this column.
+  const isBoardQuery = ([statement]) => statement.includes('predictedHexes');
+  let execute;
+
+  beforeEach(async () => {
+    const platform = createTestPlatform();
+    const openDatabase = jest.spyOn(platform.databases, 'openDatabase');
+    render(<App platform={platform} />);
+    await openNewLayer();
+    execute = jest.spyOn(await openDatabase.mock.results[0].value, 'execute');
+    await enterText('Title', 'Edge highlight');
+    await pressButton('Save');
+    await screen.findByTestId('layer-card');
+  });
+
+  it('is not read again after a commit', () => {
+    expect(execute.mock.calls.filter(isBoardQuery)).toHaveLength(0);
+  });
+
+  it('is read again once it is uncovered', async () => {
+    await pressButton('Back');
+
+    expect(await screen.findByText('1 layer')).toBeOnTheScreen();
+    expect(execute.mock.calls.filter(isBoardQuery)).toHaveLength(1);
+  });
+});
+
+it('clears a covered board when all data is deleted', async () => {
+  render(<App platform={createTestPlatform()} />);
+  await createScheme();
+  await pressButton('Back');
+  await screen.findByText('0 layers');
+  await pressButton('Settings');
+  await pressButton('Delete all data');
+  await enterText('Type DELETE to confirm', 'DELETE');
+
+  await pressButton('Delete everything');
+
+  await screen.findByText('All data deleted.');
+  expect(screen.queryByText('Red armor', { includeHiddenElements: true })).toBeNull();
 });

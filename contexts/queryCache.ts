@@ -1,5 +1,5 @@
 import { QueryClient, notifyManager } from '@tanstack/react-query';
-import type { TableName } from '../domain/entities';
+import { TABLE_NAMES, type TableName } from '../domain/entities';
 
 const RECIPE_TABLES = ['bottles', 'schemes', 'layers', 'ingredients', 'additives'] as const;
 
@@ -31,15 +31,34 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Refetches mounted queries, and drops the rest so that no editor opens on stale data. */
+/**
+ * Refetches the focused screen's queries, and marks those of covered screens as outdated. Drops
+ * the rest, so that no editor opens on stale data.
+ */
 export function refreshQueries(
   queryClient: QueryClient,
   changedTables: ReadonlySet<TableName>,
 ): void {
+  const isLibraryReplaced = TABLE_NAMES.every(table => changedTables.has(table));
   for (const [scope, tables] of Object.entries(TABLES_BY_SCOPE)) {
     if (tables.some(table => changedTables.has(table))) {
-      queryClient.removeQueries({ queryKey: [scope], type: 'inactive' });
+      queryClient.removeQueries({
+        queryKey: [scope],
+        predicate: query => query.getObserversCount() === 0,
+      });
+      if (isLibraryReplaced) {
+        // A swipe back would otherwise reveal the previous library.
+        void queryClient.resetQueries({ queryKey: [scope], type: 'inactive' });
+      }
       void queryClient.invalidateQueries({ queryKey: [scope] });
     }
   }
+}
+
+/** Call after a navigation, to fetch what the focused screen missed while it was covered. */
+export function refetchOutdatedQueries(queryClient: QueryClient): void {
+  void queryClient.refetchQueries(
+    { type: 'active', predicate: query => query.isStaleByTime(Infinity) },
+    { cancelRefetch: false },
+  );
 }

@@ -1,5 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useQueryClient } from '@tanstack/react-query';
+import { refetchOutdatedQueries } from '../contexts/queryCache';
 import HandbookArticleScreen from '../screens/handbook/HandbookArticleScreen';
 import InventoryImportScreen from '../screens/imports/InventoryImportScreen';
 import SchemeImportScreen from '../screens/imports/SchemeImportScreen';
@@ -22,12 +24,17 @@ import type { StackRoutes } from './types';
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export default function RootNavigator() {
+  const queryClient = useQueryClient();
   const theme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: useColors().page },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={() => refetchOutdatedQueries(queryClient)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -19,6 +20,7 @@ interface Props {
 }
 
 export default function LayerList({ layers, scrollRef }: Props) {
+  const isFocused = useIsFocused();
   const moveLayer = useMoveLayer();
   const replaceBottle = useReplaceBottleInLayers();
   const [menuLayer, setMenuLayer] = useState<LayerRecipe | null>(null);
@@ -69,6 +71,8 @@ export default function LayerList({ layers, scrollRef }: Props) {
         overDrag="vertical"
         itemEntering={null}
         itemExiting={null}
+        // Auto-scroll runs a callback on every frame, even under another screen.
+        autoScrollEnabled={isFocused}
         scrollableRef={scrollRef}
         onDragEnd={saveOrder}
       />
