@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { getIds } from '../../domain/collections';
 import type { BottleQueries } from '../bottleQueries';
-import { type Database, toSqlList } from './database';
+import { type Database, selectRows, toSqlList } from './database';
 
 /** The distinct bottles of the steps that each project's unfinished miniatures have left. */
 const NEEDED_BOTTLES = sql<{ projectId: string; bottleId: string }>`(
@@ -43,7 +43,7 @@ export function createBottleQueries(database: Database): BottleQueries {
     },
 
     listPaintKeys() {
-      return selectIds().select(['status', 'paintKey']).execute();
+      return selectRows(database, ['id', 'status', 'paintKey'], sql`SELECT * FROM bottles`);
     },
 
     listBrandRanges() {

@@ -1,6 +1,7 @@
 import {
   type DatabaseConnection,
   type Driver,
+  type Expression,
   Kysely,
   SqliteAdapter,
   SqliteIntrospector,
@@ -101,4 +102,20 @@ export function createDatabase(connection: SqlConnection): Database {
 /** The right side of an IN, bound as one JSON parameter so that its length is unlimited. */
 export function toSqlList(values: readonly unknown[]) {
   return sql<string>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/**
+ * Returns `columns` of the rows of `subquery`, in its order. SQLite sends them as one JSON text,
+ * because a binding that builds an object for each row is several times slower than JSON.parse.
+ */
+export async function selectRows<Row>(
+  database: Database,
+  columns: readonly string[],
+  subquery: Expression<unknown>,
+): Promise<Row[]> {
+  const entries = sql.raw(columns.map(column => `'${column}', "${column}"`).join(', '));
+  const { rows } = await sql<{ json: string }>`
+    SELECT json_group_array(json_object(${entries})) AS json FROM (${subquery})
+  `.execute(database);
+  return rows.flatMap(({ json }) => JSON.parse(json) as Row[]);
 }

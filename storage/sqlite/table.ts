@@ -3,7 +3,7 @@ import { splitIntoChunks } from '../../domain/collections';
 import type { Entities, TableName } from '../../domain/entities';
 import type { Table } from '../repository';
 import type { SqlRow } from '../sqlConnection';
-import { type Database, toSqlList } from './database';
+import { type Database, selectRows, toSqlList } from './database';
 import { TABLE_MAPPINGS } from './tableMappings';
 
 /** Keeps the widest table's INSERT below SQLite's limit of 32,766 parameters. */
@@ -46,14 +46,15 @@ export function createTable<Name extends TableName>(
   }
 
   async function findMany(filter: object = {}): Promise<Row[]> {
-    const rows = await database
-      .selectFrom(tableName)
-      .select(getFields())
-      .where(createWhereClause(filter))
-      .orderBy(sql.raw(mapping.orderBy))
-      .$castTo<SqlRow & Row>()
-      .execute();
-    return rows.map(row => Object.assign(row, mapping.decodeFields?.(row)) as Row);
+    const rows = await selectRows<SqlRow & Row>(
+      typedDatabase,
+      getFields(),
+      sql`SELECT * FROM ${sql.table(name)} WHERE ${createWhereClause(filter)}
+        ORDER BY ${sql.raw(mapping.orderBy)}`,
+    );
+    return mapping.decodeFields
+      ? rows.map(row => Object.assign(row, mapping.decodeFields?.(row)))
+      : rows;
   }
 
   async function findById(id: string): Promise<Row | null> {
