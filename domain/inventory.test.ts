@@ -1,5 +1,4 @@
 import { buildBottle } from '../test/builders';
-import { getPaintKey } from './bottle';
 import {
   DUPLICATE_PAINT_MESSAGE,
   createBottleFormSchema,
@@ -24,18 +23,16 @@ describe('brands', () => {
 });
 
 describe('createBottleFormSchema', () => {
-  const bottle = buildBottle({ name: 'Khorne Red' });
-  const inventory = new Map([[getPaintKey(bottle), bottle]]);
+  const parseBottle = isDuplicate =>
+    createBottleFormSchema(async () => isDuplicate).safeParseAsync(buildBottle());
 
-  it('reports a duplicate paint on the name', () => {
-    const result = createBottleFormSchema('new', inventory).safeParse(bottle);
+  it('reports a duplicate paint on the name', async () => {
+    const { error } = await parseBottle(true);
 
-    expect(result.error.issues).toMatchObject([
-      { path: ['name'], message: DUPLICATE_PAINT_MESSAGE },
-    ]);
+    expect(error.issues).toMatchObject([{ path: ['name'], message: DUPLICATE_PAINT_MESSAGE }]);
   });
 
-  it('does not count a bottle as its own duplicate', () => {
-    expect(createBottleFormSchema(bottle.id, inventory).safeParse(bottle).success).toBe(true);
+  it('accepts a paint that is not a duplicate', async () => {
+    expect(await parseBottle(false)).toMatchObject({ success: true });
   });
 });

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { type Bottle, type BottleStatus, bottleFieldsSchema, getPaintKey } from './bottle';
+import { type Bottle, type BottleStatus, type Paint, bottleFieldsSchema } from './bottle';
 import { getRequired, groupBy } from './collections';
 import { foldText } from './text';
 
@@ -24,10 +24,10 @@ export interface BottleUsage {
 
 export type StatusFilter = BottleStatus | 'all';
 
-/** The rules of `bottleFieldsSchema`, and that no bottle but `bottleId` is the same paint. */
-export function createBottleFormSchema(bottleId: string, inventory: InventoryLookup | undefined) {
+/** The rules of `bottleFieldsSchema`, and that the paint is not a duplicate. Parse it asynchronously. */
+export function createBottleFormSchema(isDuplicate: (paint: Paint) => Promise<boolean>) {
   return bottleFieldsSchema.check(
-    z.refine(fields => (inventory?.get(getPaintKey(fields))?.id ?? bottleId) === bottleId, {
+    z.refine(async fields => !(await isDuplicate(fields)), {
       error: DUPLICATE_PAINT_MESSAGE,
       path: ['name'],
     }),

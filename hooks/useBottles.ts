@@ -1,5 +1,8 @@
+import { useServiceContext } from '../contexts/ServicesContext';
+import type { Paint } from '../domain/bottle';
 import {
   findBottle,
+  findDuplicateId,
   getInventoryLookup,
   listBottleUsages,
   listBrandRanges,
@@ -30,6 +33,12 @@ export const useBottleUsagesQuery = (bottleId: string) =>
   );
 export const useShoppingListQuery = () =>
   useServiceQuery(['projects', 'shoppingList'], listShoppingItems);
+
+/** A read that fails counts as no duplicate, because the save checks again and reports failures. */
+export function useDuplicateCheck(bottleId: string): (paint: Paint) => Promise<boolean> {
+  const context = useServiceContext();
+  return paint => findDuplicateId(context, { bottleId, paint }).then(Boolean, () => false);
+}
 
 export const useSaveBottle = () => useAction(saveBottle);
 export const useSetBottleStock = () => useAction(setBottleStock);

@@ -1,7 +1,8 @@
-import type { Bottle } from '../../domain/bottle';
+import { type Bottle, type Paint, getPaintKey } from '../../domain/bottle';
 import { getRequired, indexById } from '../../domain/collections';
 import type { BottleUsage, InventoryLookup } from '../../domain/inventory';
 import { getLayerTitle } from '../../domain/layer';
+import type { StoreReader } from '../../storage/repository';
 import type { ServiceContext } from '../context';
 import { findLayerIdsUsingBottles } from '../schemes/layerRecipes';
 
@@ -10,6 +11,23 @@ export function findBottle(
   bottleId: string,
 ): Promise<Bottle | null> {
   return repository.runQuery(store => store.bottles.findById(bottleId));
+}
+
+/** The id of a bottle other than `bottleId` that is the same paint. */
+export async function readDuplicateId(
+  store: StoreReader,
+  bottleId: string,
+  paint: Paint,
+): Promise<string | null> {
+  const idsWithSameKey = await store.bottleQueries.findIdsByPaintKey([getPaintKey(paint)]);
+  return idsWithSameKey.find(id => id !== bottleId) ?? null;
+}
+
+export function findDuplicateId(
+  { repository }: ServiceContext,
+  { bottleId, paint }: { bottleId: string; paint: Paint },
+): Promise<string | null> {
+  return repository.runQuery(store => readDuplicateId(store, bottleId, paint));
 }
 
 export async function getInventoryLookup({ repository }: ServiceContext): Promise<InventoryLookup> {

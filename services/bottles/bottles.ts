@@ -16,6 +16,8 @@ import type { MixIngredient } from '../../domain/recipe';
 import { getTimestamp } from '../../domain/time';
 import { parseInput } from '../../domain/validation';
 import type { ServiceContext } from '../context';
+import { recomputeEstimates } from '../schemes/layerRecipes';
+import { readDuplicateId } from './bottleReads';
 import { ensureBottles, rewriteLayersUsingBottle } from './bottleWrites';
 
 /** Sorted by brand, then name. */
@@ -44,8 +46,7 @@ export function saveBottle(
 ): Promise<Bottle> {
   return repository.runTransaction(async store => {
     const validFields = parseInput(bottleFieldsSchema, fields);
-    const idsWithSameKey = await store.bottleQueries.findIdsByPaintKey([getPaintKey(validFields)]);
-    if (idsWithSameKey.some(id => id !== bottleId)) {
+    if (await readDuplicateId(store, bottleId, validFields)) {
       throw new UserFacingError(DUPLICATE_PAINT_MESSAGE);
     }
     const previous = await store.bottles.findById(bottleId);
@@ -58,7 +59,7 @@ export function saveBottle(
     };
     await store.bottles.upsertMany([bottle]);
     if (previous && previous.swatchHex !== bottle.swatchHex) {
-      await rewriteLayersUsingBottle(store, bottleId, layer => layer);
+      await recomputeEstimates(store, bottleId);
     }
     return bottle;
   });

@@ -58,7 +58,17 @@ export async function findLayerIdsUsingBottles(
   return [...new Set([...ingredients, ...additives].map(row => row.layerId))];
 }
 
-/** The only writer of a layer's content: validates it, and recomputes its estimate and total. */
+/** Call after the bottle's swatch has changed. */
+export async function recomputeEstimates(store: Store, bottleId: string): Promise<void> {
+  const layers = await readLayerRecipes(store, {
+    id: await findLayerIdsUsingBottles(store, [bottleId]),
+  });
+  await store.layers.upsertMany(
+    layers.map(layer => ({ ...layer, predictedHex: predictRecipeHex(layer) })),
+  );
+}
+
+/** The only writer of a layer's recipe: validates it, and recomputes its estimate and total. */
 export async function writeLayerRecipes(
   store: Store,
   drafts: readonly LayerDraft[],

@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { type BottleFields, getCoverage } from '../../../domain/bottle';
 import { parseHex } from '../../../domain/hex';
 import { createBottleFormSchema } from '../../../domain/inventory';
-import { useInventoryLookupQuery } from '../../../hooks/useBottles';
+import { useDuplicateCheck } from '../../../hooks/useBottles';
 
 const NEW_BOTTLE_FIELDS: BottleFields = {
   brand: '',
@@ -26,8 +25,7 @@ export function createFormValues(initialFields: Partial<BottleFields>) {
 }
 
 export function useBottleForm(bottleId: string, initialFields: Partial<BottleFields>) {
-  const { data: inventory } = useInventoryLookupQuery();
-  const schema = useMemo(() => createBottleFormSchema(bottleId, inventory), [bottleId, inventory]);
+  const schema = createBottleFormSchema(useDuplicateCheck(bottleId));
   return useForm({ resolver: zodResolver(schema), defaultValues: createFormValues(initialFields) });
 }
 
