@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { useColors } from '../theme/colors';
 import Icon, { type IconSource } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import Typography from './Typography';
 
 const VARIANTS = {
@@ -31,7 +32,7 @@ interface Props {
   className?: string;
 }
 
-export default function Button({
+export default memoizeControl(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -73,4 +74,4 @@ export default function Button({
       </Typography>
     </Pressable>
   );
-}
+});

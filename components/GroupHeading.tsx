@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Typography from './Typography';
 
@@ -8,7 +9,7 @@ interface Props {
   className?: string;
 }
 
-export default function GroupHeading({ title, detail, className }: Props) {
+export default memo(function GroupHeading({ title, detail, className }: Props) {
   return (
     <View className={clsx('flex-row items-center justify-between gap-3', className)}>
       <Typography role="heading" variant="heading" className="shrink">
@@ -17,4 +18,4 @@ export default function GroupHeading({ title, detail, className }: Props) {
       {detail ? <Typography variant="detail">{detail}</Typography> : null}
     </View>
   );
-}
+});

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { useColors } from '../theme/colors';
 import Icon, { type IconSource } from './Icon';
+import { memoizeControl } from './memoizeControl';
 
 const VARIANTS = {
   plain: { background: '', color: 'strong' },
@@ -20,7 +21,7 @@ interface Props {
   isBusy?: boolean;
 }
 
-export default function IconButton({
+export default memoizeControl(function IconButton({
   icon,
   label,
   onPress,
@@ -51,4 +52,4 @@ export default function IconButton({
       )}
     </Pressable>
   );
-}
+});

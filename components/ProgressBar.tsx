@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 interface Props {
@@ -6,7 +7,7 @@ interface Props {
   max: number;
 }
 
-export default function ProgressBar({ label, value, max }: Props) {
+export default memo(function ProgressBar({ label, value, max }: Props) {
   const percent = max > 0 ? Math.round((100 * value) / max) : 0;
   return (
     <View
@@ -21,4 +22,4 @@ export default function ProgressBar({ label, value, max }: Props) {
       <View className="h-full rounded-full bg-accent" style={{ width: `${percent}%` }} />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { TONES, type Tone } from '../theme/tones';
 import Icon, { type IconSource } from './Icon';
@@ -10,7 +11,7 @@ interface Props {
   icon?: IconSource;
 }
 
-export default function Tag({ label, tone = 'neutral', icon }: Props) {
+export default memo(function Tag({ label, tone = 'neutral', icon }: Props) {
   const { background, color } = TONES[tone];
   return (
     <View
@@ -25,4 +26,4 @@ export default function Tag({ label, tone = 'neutral', icon }: Props) {
       </Typography>
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 const COLOR_CLASSES = {
@@ -39,7 +40,12 @@ interface Props extends TextProps {
   color?: TextColor;
 }
 
-export default function Typography({ variant = 'body', color, className, ...textProps }: Props) {
+export default memo(function Typography({
+  variant = 'body',
+  color,
+  className,
+  ...textProps
+}: Props) {
   const { classes, color: defaultColor } = VARIANTS[variant];
   return (
     <Text
@@ -47,4 +53,4 @@ export default function Typography({ variant = 'body', color, className, ...text
       {...textProps}
     />
   );
-}
+});

@@ -1,5 +1,6 @@
-import { type Ref, useLayoutEffect, useRef } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { Ref } from 'react';
+import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 interface Props extends Pick<ViewProps, 'onLayout' | 'style' | 'children'> {
   ref: Ref<View>;
@@ -10,14 +11,10 @@ interface Props extends Pick<ViewProps, 'onLayout' | 'style' | 'children'> {
  * and an earlier handler then throws because its row index is out of range.
  */
 export default function VirtualListCell({ ref, onLayout, style, children }: Props) {
-  const onLayoutRef = useRef(onLayout);
-
-  useLayoutEffect(() => {
-    onLayoutRef.current = onLayout;
-  }, [onLayout]);
+  const reportLayout = useLatestCallback((event: LayoutChangeEvent) => onLayout?.(event));
 
   return (
-    <View ref={ref} style={style} onLayout={event => onLayoutRef.current?.(event)}>
+    <View ref={ref} style={style} onLayout={reportLayout}>
       {children}
     </View>
   );
