@@ -7,6 +7,11 @@ import { mapInTimeSlices } from './timeSlicing';
 /** Returns the paints that have every word of `query`, best first. An empty query returns all. */
 export type PaintSearch<Item> = (query: string) => Item[];
 
+interface Entry<Item> {
+  paint: Item;
+  document: PaintDocument;
+}
+
 /** Exceeds the range of `getNameScore`, which therefore only breaks ties. */
 const WORD_SCORE_WEIGHT = 1000;
 
@@ -18,22 +23,11 @@ function getNameScore({ foldedName, nameWordCount }: PaintDocument, foldedQuery:
   return foldedQuery.includes(foldedName) ? 0 : -nameWordCount;
 }
 
-/**
- * Searches names, codes, brands, ranges, types and the swatch's color in words. Words may come in
- * any order, and each may be a prefix or have one typo. Equal results keep the order of `paints`.
- *
- * Pass the `index` used for an earlier version of `paints` to index only the changed records.
- */
-export function createPaintSearch<Item extends SearchablePaint>(
-  paints: readonly Item[],
-  index = new PaintIndex(),
-): PaintSearch<Item> {
-  const entries = paints.map(paint => ({ paint, document: index.addPaint(paint) }));
-
+function createSearch<Item>(entries: Entry<Item>[], index: PaintIndex): PaintSearch<Item> {
   return query => {
     const scoresByWord = index.scoreWords(splitWords(query));
     if (scoresByWord.length === 0) {
-      return [...paints];
+      return entries.map(entry => entry.paint);
     }
     const foldedQuery = foldText(query);
 
@@ -56,11 +50,28 @@ export function createPaintSearch<Item extends SearchablePaint>(
   };
 }
 
+function createEntry<Item extends SearchablePaint>(paint: Item, index: PaintIndex): Entry<Item> {
+  return { paint, document: index.addPaint(paint) };
+}
+
+/**
+ * Searches names, codes, brands, ranges, types and the swatch's color in words. Words may come in
+ * any order, and each may be a prefix or have one typo. Equal results keep the order of `paints`.
+ *
+ * Pass the `index` used for an earlier version of `paints` to index only the changed records.
+ */
+export function createPaintSearch<Item extends SearchablePaint>(
+  paints: readonly Item[],
+  index = new PaintIndex(),
+): PaintSearch<Item> {
+  const entries = paints.map(paint => createEntry(paint, index));
+  return createSearch(entries, index);
+}
+
 /** Like `createPaintSearch`, but yields to the event loop while it indexes. */
 export async function createPaintSearchInSlices<Item extends SearchablePaint>(
   paints: readonly Item[],
   index = new PaintIndex(),
 ): Promise<PaintSearch<Item>> {
-  await mapInTimeSlices(paints, paint => index.addPaint(paint));
-  return createPaintSearch(paints, index);
+  return createSearch(await mapInTimeSlices(paints, paint => createEntry(paint, index)), index);
 }

@@ -12,12 +12,16 @@ export function useBottleSearch(bottles: Bottle[], query: string): Bottle[] | un
 
   useEffect(() => {
     let isCurrent = true;
-    void createPaintSearchInSlices(bottles, inventoryIndex).then(nextSearch => {
+    async function indexBottles() {
+      const nextSearch = await createPaintSearchInSlices(bottles, inventoryIndex);
       if (isCurrent) {
         setSearch(() => nextSearch);
       }
-    });
+    }
+    // Indexing starts after the frame that shows the list.
+    const frameId = requestAnimationFrame(() => setTimeout(() => void indexBottles(), 0));
     return () => {
+      cancelAnimationFrame(frameId);
       isCurrent = false;
     };
   }, [bottles]);

@@ -12,6 +12,7 @@ import {
 } from '../services/imports/inventoryImport';
 import { importScheme, pickSchemeFile } from '../services/imports/schemeImport';
 import { useAction } from './useAction';
+import { useProgress } from './useProgress';
 import { useProgressAction } from './useProgressAction';
 
 const IMPORT_FAILED_MESSAGE = 'Couldn’t import. Nothing was changed.';
@@ -53,7 +54,7 @@ function usePickFile<Content>(pickFile: (context: ServiceContext) => Promise<Con
 export function useInventoryReviewQuery({ table, layout }: InventoryDocument) {
   const context = useServiceContext();
   const tableId = useId();
-  const [progress, setProgress] = useState(0);
+  const [progress, setProgress] = useProgress();
   const query = useQuery({
     queryKey: ['inventory', 'importReview', tableId, layout],
     queryFn: ({ signal }) =>

@@ -4,6 +4,7 @@ import { getUserFacingMessage } from '../domain/errors';
 import type { TimeSliceOptions } from '../domain/timeSlicing';
 import type { Platform } from '../platform/ports';
 import { type VerifiedBackup, discardBackup, pickBackup } from '../services/backup/pickBackup';
+import { useProgress } from './useProgress';
 
 const RESTORE_FAILED_MESSAGE = 'Couldn’t restore. Nothing was changed.';
 
@@ -36,7 +37,7 @@ export function useRestoreFlow(
 ): RestoreFlow {
   const { showToast } = useFeedback();
   const [step, setStep] = useState(IDLE);
-  const [progress, setProgress] = useState(0);
+  const [progress, setProgress] = useProgress();
   const [isCancelling, setIsCancelling] = useState(false);
   const runningTaskRef = useRef<AbortController>(null);
 
