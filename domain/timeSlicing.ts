@@ -1,4 +1,7 @@
+import { splitIntoChunks } from './collections';
+
 const SLICE_DURATION_MS = 16;
+const CONCURRENT_READ_COUNT = 8;
 
 export interface TimeSliceOptions {
   /** Receives the completed fraction, from 0 to 1. */
@@ -29,6 +32,19 @@ export async function mapInTimeSlices<Item, Result>(
     }
   }
   return results;
+}
+
+/**
+ * Like `mapInTimeSlices`, with several items in flight. It is only for reads, because it can reject
+ * while other items are still running.
+ */
+export async function readConcurrently<Item, Result>(
+  items: readonly Item[],
+  readItem: (item: Item) => Promise<Result>,
+  options?: TimeSliceOptions,
+): Promise<Result[]> {
+  const chunks = splitIntoChunks(items, CONCURRENT_READ_COUNT);
+  return (await mapInTimeSlices(chunks, chunk => Promise.all(chunk.map(readItem)), options)).flat();
 }
 
 export type StageOptions = TimeSliceOptions & Required<Pick<TimeSliceOptions, 'onProgress'>>;

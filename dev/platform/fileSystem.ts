@@ -8,6 +8,7 @@ import {
   readBytes,
   readFile,
   removeEntry,
+  renameFile,
   writeFile,
 } from './opfs';
 
@@ -33,10 +34,13 @@ export const fileSystem: FileSystemPort = {
     return (await readFile(path)).text();
   },
   writeText: writeFile,
-  copyFile,
+  async copyFile(sourcePath, targetPath) {
+    await assertAbsent(targetPath);
+    await writeFile(targetPath, await readFile(sourcePath));
+  },
   async moveFile(sourcePath, targetPath) {
-    await copyFile(sourcePath, targetPath);
-    await removeEntry(sourcePath);
+    await assertAbsent(targetPath);
+    await renameFile(sourcePath, targetPath);
   },
   async removePath(path) {
     await removeEntry(path).catch(ignoreNotFound);
@@ -58,9 +62,8 @@ async function getFileSize(path: string) {
   return (await readFile(path).catch(ignoreNotFound))?.size ?? null;
 }
 
-async function copyFile(sourcePath: string, targetPath: string) {
-  if ((await getFileSize(targetPath)) !== null) {
-    throw new Error(`File already exists: ${targetPath}`);
+async function assertAbsent(path: string) {
+  if ((await getFileSize(path)) !== null) {
+    throw new Error(`File already exists: ${path}`);
   }
-  await writeFile(targetPath, await readFile(sourcePath));
 }

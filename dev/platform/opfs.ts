@@ -1,7 +1,16 @@
 // Path-based access to the browser's origin private file system.
 
+declare global {
+  interface FileSystemFileHandle {
+    move(parent: FileSystemDirectoryHandle, name: string): Promise<void>;
+  }
+}
+
+let rootPromise: Promise<FileSystemDirectoryHandle> | undefined;
+
 export async function getDirectory(path: string, options?: FileSystemGetDirectoryOptions) {
-  let directory = await navigator.storage.getDirectory();
+  rootPromise ??= navigator.storage.getDirectory();
+  let directory = await rootPromise;
   for (const name of path.split('/').filter(Boolean)) {
     directory = await directory.getDirectoryHandle(name, options);
   }
@@ -27,6 +36,12 @@ export async function writeFile(path: string, content: FileSystemWriteChunkType)
   const stream = await (await parent.getFileHandle(name, { create: true })).createWritable();
   await stream.write(content);
   await stream.close();
+}
+
+export async function renameFile(sourcePath: string, targetPath: string) {
+  const source = await resolvePath(sourcePath);
+  const target = await resolvePath(targetPath);
+  await (await source.parent.getFileHandle(source.name)).move(target.parent, target.name);
 }
 
 export async function removeEntry(path: string) {

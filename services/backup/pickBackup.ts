@@ -16,6 +16,7 @@ import {
   type TimeSliceOptions,
   createStage,
   mapInTimeSlices,
+  readConcurrently,
 } from '../../domain/timeSlicing';
 import type { DatabasePort, FileSystemPort, Platform, ZipPort } from '../../platform/ports';
 import { runOnScratchDatabase } from '../databaseFiles';
@@ -67,7 +68,7 @@ async function readVerifiedFiles(
   { directory, digests }: { directory: string; digests: FileDigest[] },
   options: TimeSliceOptions,
 ): Promise<Library> {
-  await mapInTimeSlices(
+  await readConcurrently(
     digests,
     async ({ name, sha256 }) => {
       if ((await files.hashFile(`${directory}/${name}`)) !== sha256) {

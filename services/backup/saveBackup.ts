@@ -11,7 +11,12 @@ import { UserFacingError } from '../../domain/errors';
 import { type Library, splitIntoBatches } from '../../domain/library';
 import type { Photo } from '../../domain/photo';
 import { getTimestamp } from '../../domain/time';
-import { type TimeSliceOptions, createStage, mapInTimeSlices } from '../../domain/timeSlicing';
+import {
+  type TimeSliceOptions,
+  createStage,
+  mapInTimeSlices,
+  readConcurrently,
+} from '../../domain/timeSlicing';
 import type { FileSystemPort, Platform, ProgressListener } from '../../platform/ports';
 import type { ServiceContext } from '../context';
 import { readLibrary } from '../library';
@@ -66,7 +71,7 @@ async function writeArchive(
     },
     createStage(options, 0, 0.3),
   );
-  const photoLookups = await mapInTimeSlices(
+  const photoLookups = await readConcurrently(
     library.photos,
     photo => findPhotoFile(files, photo),
     createStage(options, 0.3, 0.5),
