@@ -40,7 +40,7 @@ export default function MixList({
       {!isReachable && (
         <Notice
           tone="caution"
-          message="Your shelf can’t reach this color. This is as near as it gets."
+          message="Your shelf can’t reach this color with a predictable mix. These come nearest."
         />
       )}
       <View role="list" aria-label="Mixes" className="gap-3">
