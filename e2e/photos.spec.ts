@@ -1,4 +1,4 @@
-import { getButton, goBack } from './steps/controls';
+import { expectNoModal, getButton, goBack } from './steps/controls';
 import {
   addPhoto,
   getAddPhotoButton,
@@ -47,7 +47,7 @@ test('closing the sheet after a pick saves nothing', async ({ page }) => {
 
   await getButton(page, 'Close').click();
 
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expectNoModal(page);
   expect(await listPhotoFiles(page)).toEqual([]);
 });
 

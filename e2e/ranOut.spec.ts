@@ -1,5 +1,5 @@
 import { ESTIMATE_CAVEAT } from '../domain/mixing';
-import { getButton, goBack, selectOption } from './steps/controls';
+import { expectNoModal, getButton, goBack, selectOption } from './steps/controls';
 import {
   chooseSubstitute,
   getSubstituteRows,
@@ -84,7 +84,7 @@ test.describe('a scheme whose third layer uses an empty bottle', () => {
     await choosePaint(page, 'Leadbelcher');
 
     await expect(getLayerCards(page).nth(2)).toContainText('Leadbelcher');
-    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expectNoModal(page);
   });
 });
 

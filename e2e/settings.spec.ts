@@ -1,5 +1,5 @@
 import { TABLE_NAMES } from '../domain/entities';
-import { getButton, getButtonByTitle, getField, goBack } from './steps/controls';
+import { expectNoModal, getButton, getButtonByTitle, getField, goBack } from './steps/controls';
 import { listPhotoFiles } from './steps/photos';
 import { deleteAllData, openSettings, saveBackup } from './steps/settings';
 import { expect, test } from './support/fixtures';
@@ -12,7 +12,7 @@ test('mixing defaults persist', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Default loss allowance' }).fill('12,5');
   await getField(page, 'Drop label').fill('dabs');
   await getButton(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expectNoModal(page);
 
   await page.reload();
   await openSettings(page);

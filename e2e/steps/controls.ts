@@ -46,3 +46,8 @@ export async function goBack(page: Page, screenCount = 1) {
     await getButton(page, 'Back').click();
   }
 }
+
+/** A Modal has no dialog role until it has faded in, so the role cannot show that it is closed. */
+export async function expectNoModal(page: Page) {
+  await expect(page.locator('[aria-modal]')).toHaveCount(0);
+}
