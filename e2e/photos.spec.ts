@@ -99,7 +99,8 @@ test('a missing file shows a placeholder tile with Remove', async ({ page }) => 
   await removePhotoFiles(page);
   await openApp(page);
   await openProject(page, 'Crimson Watch');
-  await expect(page.getByRole('img', { name: 'Test photo, file missing' })).toBeVisible();
+  // The photo is also the project's cover.
+  await expect(page.getByRole('img', { name: 'Test photo, file missing' })).toHaveCount(2);
 
   await getButton(page, 'Remove missing test photo').click();
 
